@@ -1,0 +1,7 @@
+/** "requestable": the OS prompt can be shown. "blocked": only system settings can grant it. */
+export type PermissionStatus = "granted" | "requestable" | "blocked";
+
+export interface PermissionService {
+	getPermission(): Promise<PermissionStatus>;
+	requestPermission(): Promise<PermissionStatus>;
+}
