@@ -1,0 +1,36 @@
+import { findMatches, hasMatch } from "./match-patterns";
+
+const WEEKDAY = "(?:mon|tues|wednes|thurs|fri|satur|sun)day";
+const WEEKDAY_NAME = new RegExp(WEEKDAY);
+const DAY_PATTERNS = [
+	`(?:this |next )?${WEEKDAY}(?: morning| afternoon| evening| night)?`,
+	"tomorrow(?: morning| afternoon| evening| night)?",
+	"tonight|this evening|(?:this|next) weekend|next week|next month",
+];
+/** The words that may stand between a request and its day, as in "… at her place on". */
+const DAY_CONNECTOR =
+	/^(?: (?:to|at|for|with|from|in) (?:(?:the|her|his|their|your|my) )?\w+)?(?: again| is)?(?: all day| on)? $/;
+const RANGE_SUFFIX = /^(?: (?:to|through|thru|until|till|or|week|after|before|onwards?|of)\b|\/)/;
+const PAST_REQUEST_PATTERNS = [
+	"made me|had (?:me|to)|forced|dragged|expected|wanted|ended up|went|was|were|didnt|did|spent",
+];
+
+export type CueSentence = { prefix: string; suffix: string };
+
+function formatDay(day: string): string {
+	const phrase = day.search(WEEKDAY_NAME) === 0 ? `on ${day}` : day;
+	return phrase.replace(WEEKDAY_NAME, (name) => name.charAt(0).toUpperCase() + name.slice(1));
+}
+
+/**
+ * Returns a phrase such as "on Saturday" if the normalized vent names one day only and that day
+ * directly follows the cue of a request that is not in the past. Otherwise returns null.
+ */
+export function extractDay(vent: string, { prefix, suffix }: CueSentence): string | null {
+	const [match] = findMatches(suffix, DAY_PATTERNS);
+	if (!match || !DAY_CONNECTOR.test(suffix.slice(0, match.index))) return null;
+	if (RANGE_SUFFIX.test(suffix.slice(match.index + match[0].length))) return null;
+	if (hasMatch(prefix + suffix, PAST_REQUEST_PATTERNS)) return null;
+	const days = new Set(findMatches(vent, DAY_PATTERNS).map(([day]) => day));
+	return [...days].every((day) => match[0].includes(day)) ? formatDay(match[0]) : null;
+}

@@ -1,0 +1,64 @@
+import type { CatalogEntry, Situation } from "./catalog/catalog-entry";
+import type { CueSentence } from "./extract-day";
+import { findMatches, hasMatch } from "./match-patterns";
+
+/** Bounds the context on each side of a cue, since a dictated vent can be one long sentence. */
+const MAX_CONTEXT_LENGTH = 90;
+/** Bounds the work for a vent that repeats a cue hundreds of times. */
+const MAX_MATCHES_PER_SITUATION = 12;
+const SENTENCE_BOUNDARY = /[!?;\n]|\.(?!\d)/;
+const NEGATED_CONTEXTS = [
+	"(?:i (?:dont|do not|wouldnt) mind|i dont care about|never mind)(?: \\w+){0,3} CUE",
+	"(?:im|i am|id be) (?:fine|ok|okay|happy|glad) (?:with|to)(?: \\w+){0,3} CUE",
+	"(?:its not|it is not|it isnt|this isnt|not about)(?: even| about| the| a| an){0,3} CUE",
+	"CUE (?:is|are|would be) (?:fine|ok|okay|one thing|not the (?:problem|issue))",
+	"CUE (?:isnt|arent) the (?:problem|issue)",
+	"(?:not|isnt|didnt|never) (?:even )?(?:asking|ask|asked) (?:me to|for)(?: \\w+)? CUE",
+];
+
+export type Mention = { situation: Situation; capture: string | null; sentence: CueSentence };
+
+function getEndIndex(match: RegExpExecArray): number {
+	return match.index + match[0].length;
+}
+
+function areOverlapping(first: RegExpExecArray, second: RegExpExecArray): boolean {
+	return first.index < getEndIndex(second) && second.index < getEndIndex(first);
+}
+
+function getCueSentence(vent: string, match: RegExpExecArray): CueSentence {
+	const endIndex = getEndIndex(match);
+	const before = vent.slice(Math.max(0, match.index - MAX_CONTEXT_LENGTH), match.index);
+	const after = vent.slice(endIndex, endIndex + MAX_CONTEXT_LENGTH);
+	return {
+		prefix: before.split(SENTENCE_BOUNDARY).at(-1) ?? "",
+		suffix: after.split(SENTENCE_BOUNDARY)[0] ?? "",
+	};
+}
+
+function isRelevant({ prefix, suffix }: CueSentence, entry: CatalogEntry): boolean {
+	const context = `${prefix}CUE${suffix}`;
+	if (entry.requiredContexts && !hasMatch(context, entry.requiredContexts)) return false;
+	if (entry.excludedContexts && hasMatch(context, entry.excludedContexts)) return false;
+	return !hasMatch(context, NEGATED_CONTEXTS);
+}
+
+/** Returns the occurrences of entry's situations in the normalized vent that pass its context rules. */
+export function findMentions(vent: string, entry: CatalogEntry): Mention[] {
+	const earlierMatches: RegExpExecArray[] = [];
+	const mentions: Mention[] = [];
+	for (const situation of entry.situations ?? []) {
+		const matches = findMatches(vent, situation.cues)
+			.slice(0, MAX_MATCHES_PER_SITUATION)
+			.filter((match) => !earlierMatches.some((earlier) => areOverlapping(earlier, match)));
+		if (matches.length === 0) continue;
+		if (situation.exclusions && hasMatch(vent, situation.exclusions)) continue;
+		earlierMatches.push(...matches);
+		for (const match of matches) {
+			const sentence = getCueSentence(vent, match);
+			const capture = match.slice(1).find((group) => group !== undefined) ?? null;
+			if (isRelevant(sentence, entry)) mentions.push({ situation, capture, sentence });
+		}
+	}
+	return mentions;
+}
