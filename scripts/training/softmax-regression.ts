@@ -1,0 +1,63 @@
+import { computeSoftmax } from "@/src/classification/softmax";
+
+export type Sample = {
+	/** weights is the feature's row of the model: one value for each class, shared by samples. */
+	features: { weights: Float64Array; value: number }[];
+	targetProbabilities: number[];
+};
+
+const EPOCH_COUNT = 20;
+const INITIAL_LEARNING_RATE = 0.3;
+const DROPOUT_RATE = 0.3;
+
+/** Minimizes cross-entropy by stochastic gradient descent, updating the weights in place. */
+export function fitSoftmaxRegression(samples: Sample[]): void {
+	const getRandom = createSeededRandom();
+	for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
+		const learningRate = INITIAL_LEARNING_RATE * (1 - epoch / EPOCH_COUNT);
+		for (const sample of shuffleSamples(samples, getRandom)) {
+			applyGradientStep(applyDropout(sample, getRandom), learningRate);
+		}
+	}
+}
+
+function applyGradientStep({ features, targetProbabilities }: Sample, learningRate: number): void {
+	const logits = targetProbabilities.map(() => 0);
+	for (const { weights, value } of features) {
+		for (let index = 0; index < weights.length; index++) {
+			logits[index] = (logits[index] ?? 0) + value * (weights[index] ?? 0);
+		}
+	}
+	const errors = computeSoftmax(logits).map(
+		(probability, index) => probability - (targetProbabilities[index] ?? 0),
+	);
+	for (const { weights, value } of features) {
+		for (let index = 0; index < weights.length; index++) {
+			weights[index] = (weights[index] ?? 0) - learningRate * value * (errors[index] ?? 0);
+		}
+	}
+}
+
+function applyDropout(sample: Sample, getRandom: () => number): Sample {
+	const features = sample.features
+		.filter(() => getRandom() >= DROPOUT_RATE)
+		.map(({ weights, value }) => ({ weights, value: value / (1 - DROPOUT_RATE) }));
+	return { ...sample, features };
+}
+
+function shuffleSamples(samples: Sample[], getRandom: () => number): Sample[] {
+	return samples
+		.map((sample) => ({ sample, sortKey: getRandom() }))
+		.sort((first, second) => first.sortKey - second.sortKey)
+		.map(({ sample }) => sample);
+}
+
+/** The Park-Miller generator. Math.random has no seed, and training must be reproducible. */
+function createSeededRandom(): () => number {
+	const modulus = 2 ** 31 - 1;
+	let state = 1;
+	return () => {
+		state = (state * 48271) % modulus;
+		return state / modulus;
+	};
+}

@@ -1,0 +1,58 @@
+import { normalizeText } from "@/src/domain/text";
+import { INFORMAL_SPELLINGS } from "./informal-spellings";
+
+const SENTENCE_BOUNDARY = /[.!?]+(?:\s|$)|\n/;
+const TOKEN = /[a-z]+(?:'[a-z]+)?|\d+(?:[.,:]\d+)*|\p{Sc}/gu;
+const ELONGATED_LETTER = /([a-z])\1{2,}/g;
+const CONTRACTION = /^([a-z]+?)(n't|'[a-z]+)$/;
+const INFLECTION = /(?<=[a-z]{3})(?:ing|(?<!e)ed|(?<![su])s)$/;
+const STEM_ENDING = /(?<=[a-z]{3})e$|(?<=[a-z]{2}([a-z]))\1$/;
+
+const WORD_BY_CONTRACTION_SUFFIX = new Map([
+	["n't", "not"],
+	["'m", "am"],
+	["'re", "are"],
+	["'ve", "have"],
+	["'ll", "will"],
+	["'d", "would"],
+]);
+
+const WORDS_BY_INFORMAL_SPELLING = new Map(
+	Object.entries(INFORMAL_SPELLINGS).flatMap(([standardSpelling, informalSpellings]) =>
+		informalSpellings.split(" ").map((spelling) => [spelling, standardSpelling.split(" ")]),
+	),
+);
+
+/** Returns lowercase Latin words. Every number becomes "0", and every currency symbol "$". */
+export function tokenizeWords(text: string): string[] {
+	const tokens = normalizeText(text).replace(ELONGATED_LETTER, "$1").match(TOKEN) ?? [];
+	return tokens.flatMap(expandToken);
+}
+
+/** Returns the words of each sentence that has any. */
+export function tokenizeSentences(text: string): string[][] {
+	return text
+		.split(SENTENCE_BOUNDARY)
+		.map(tokenizeWords)
+		.filter((words) => words.length > 0);
+}
+
+/** Gives the regular inflections of a word one stem: "invite", "invited" and "inviting". */
+export function stemWord(word: string): string {
+	return word
+		.replace(INFLECTION, "")
+		.replace(STEM_ENDING, "")
+		.replace(/(?<=[a-z]{2})i$/, "y");
+}
+
+function expandToken(token: string): string[] {
+	if (/\d/.test(token)) return ["0"];
+	if (!/[a-z]/.test(token)) return ["$"];
+	return WORDS_BY_INFORMAL_SPELLING.get(token) ?? expandContraction(token);
+}
+
+function expandContraction(token: string): string[] {
+	const [, baseWord = token, suffix = ""] = CONTRACTION.exec(token) ?? [];
+	const suffixWord = WORD_BY_CONTRACTION_SUFFIX.get(suffix);
+	return suffixWord ? [baseWord, suffixWord] : [baseWord];
+}
