@@ -1,0 +1,46 @@
+import { type FoldedText, getSourceRange } from "./fold-text";
+import { getLabelTerms } from "./get-label-terms";
+import { getMatchRange, type TextRange } from "./text-range";
+import { UNSPACED_SCRIPT } from "./unspaced-script";
+
+// Modifier letters (Lm) are left out because one of them, "ʼ", is typed as an apostrophe.
+const LETTER = String.raw`(?!${UNSPACED_SCRIPT})[\p{Lu}\p{Ll}\p{Lo}]`;
+const INSIDE_WORD = new RegExp(String.raw`(?=${LETTER}|\p{M})(?<=${LETTER}\p{M}*)|(?<=\d)\d`, "uy");
+/** Hebrew and Arabic attach one-letter prepositions and conjunctions to a name. */
+const AFTER_ATTACHED_PREFIX = /(?<=(?<!\p{L})(?:[ובכלמשה]{1,3}|[وفبكل]{1,2}))/uy;
+const BARE_POSSESSIVE = new RegExp(`[sS](?!${LETTER})`, "uy");
+
+const NAME_SEPARATOR = /(?<=\p{L})[\s'.-]+(?=\p{L})/u;
+const REGEX_SYNTAX_CHARACTER = /[\\^$.*+?()[\]{}|]/g;
+
+/** Returns the source ranges of label and of each name in it; ranges can overlap. */
+export function findLabel(foldedText: FoldedText, label: string): TextRange[] {
+	const { source, text } = foldedText;
+	return getLabelTerms(label)
+		.flatMap((term) => [...text.matchAll(createTermPattern(term))])
+		.map((match) => getSourceRange(foldedText, getMatchRange(match)))
+		.filter((range) => hasWordStart(source, range) && hasWordEnd(source, range));
+}
+
+/** Separators are interchangeable and optional: "mary-jane" matches "mary jane" and "maryjane". */
+function createTermPattern(term: string): RegExp {
+	const parts = term
+		.split(NAME_SEPARATOR)
+		.map((part) => part.replace(REGEX_SYNTAX_CHARACTER, "\\$&"));
+	return new RegExp(parts.join(String.raw`[\s'.-]{0,3}`), "gu");
+}
+
+function hasWordStart(source: string, { start }: TextRange): boolean {
+	return !isMatchAt(INSIDE_WORD, source, start) || isMatchAt(AFTER_ATTACHED_PREFIX, source, start);
+}
+
+function hasWordEnd(source: string, { start, end }: TextRange): boolean {
+	if (!isMatchAt(INSIDE_WORD, source, end)) return true;
+	// An initial has no bare possessive, or the label "A" would match "as".
+	return end - start > 1 && isMatchAt(BARE_POSSESSIVE, source, end);
+}
+
+function isMatchAt(stickyPattern: RegExp, text: string, index: number): boolean {
+	stickyPattern.lastIndex = index;
+	return stickyPattern.test(text);
+}

@@ -1,0 +1,66 @@
+import { isSupportedCountry, Metadata } from "libphonenumber-js/min";
+import { type FoldedText, getSourceRange } from "./fold-text";
+import { isLikelyQuantity, maskQuantities } from "./quantities";
+import { getMatchRange, type TextRange } from "./text-range";
+
+const MIN_DIGIT_COUNT = 7;
+const MIN_DIGIT_COUNT_IN_SHORT_PLAN = 6;
+const MIN_DIGIT_COUNT_AFTER_CUE = 5;
+
+const SEPARATOR = String.raw`(?: ?[/-] ?|--|[.,_*~·•ー・]| [.·•] |[ \t]{1,3})`;
+const AREA_CODE = String.raw`\( ?\+?\d{1,5} ?\)${SEPARATOR}?`;
+const EXTENSION = String.raw`,? ?(?:x|ext\.?|extension) ?\d{1,6}(?!${SEPARATOR}?\d)`;
+const DIGIT_SEQUENCE = new RegExp(
+	String.raw`(?:\+ ?)?(?:${AREA_CODE})?\d+(?:(?:${SEPARATOR}?${AREA_CODE}|${SEPARATOR})\d+)*(?:${EXTENSION})?`,
+	"g",
+);
+const SEPARATOR_BETWEEN_NUMBERS =
+	/(?=[ ,/])(?<=(?:\d[.-]?){7})(?: [/-] |[ ,/])(?=(?:[ ().-]{0,2}\d){7})/g;
+const PRECEDING_CUE =
+	/(?<=\b(?:call|text|ring|dial|phone|tel|mobile|cell|landline|whatsapp|fax|number)(?: me| us| him| her| them)?(?: is| at| on)?[:.]? ?)/y;
+const NON_DIGIT = /\D/g;
+
+const DIGIT_WORD =
+	"(?:(?:double |triple )?(?:zero|oh|one|two|three|four|five|six|seven|eight|nine))";
+const OTHER_FORMATS = [
+	// Groups of 3, 3 and 4 digits, with any punctuation or line break between them.
+	/(?<!\d)\d{3}[^\w#]{1,3}\d{3}[^\w#]{1,3}\d{4}(?!\d)/g,
+	// Toll-free numbers spelled with letters.
+	/\b(?:1-)?8(?:00|33|44|55|66|77|88)-(?:[a-z\d]-?){6,9}[a-z\d]\b/g,
+	// Dictated digits.
+	new RegExp(String.raw`\b${DIGIT_WORD}(?:[ ,-]{1,2}${DIGIT_WORD}){6,}\b`, "g"),
+];
+
+/**
+ * Returns the source ranges of phone numbers; ranges can overlap. Matches by shape, because
+ * libphonenumber's search skips invalid numbers and the local numbers of other regions.
+ */
+export function findPhoneNumbers(foldedText: FoldedText, region: string | null): TextRange[] {
+	const text = maskQuantities(foldedText.text).replace(SEPARATOR_BETWEEN_NUMBERS, (separator) =>
+		"#".repeat(separator.length),
+	);
+	const minDigitCount = getMinDigitCount(region);
+	const matches = [
+		...[...text.matchAll(DIGIT_SEQUENCE)].filter((match) => isPhoneNumber(match, minDigitCount)),
+		...OTHER_FORMATS.flatMap((pattern) => [...text.matchAll(pattern)]),
+	];
+	return matches.map((match) => getSourceRange(foldedText, getMatchRange(match)));
+}
+
+function isPhoneNumber(match: RegExpExecArray, minDigitCount: number): boolean {
+	const digitCount = match[0].replace(NON_DIGIT, "").length;
+	if (digitCount < MIN_DIGIT_COUNT_AFTER_CUE) return false;
+	PRECEDING_CUE.lastIndex = match.index;
+	if (PRECEDING_CUE.test(match.input)) return true;
+	return digitCount >= minDigitCount && !isLikelyQuantity(match[0]);
+}
+
+function getMinDigitCount(region: string | null): number {
+	const country = region?.toUpperCase() ?? "";
+	if (!isSupportedCountry(country)) return MIN_DIGIT_COUNT;
+	const metadata = new Metadata();
+	metadata.selectNumberingPlan(country);
+	return metadata.numberingPlan?.possibleLengths().includes(MIN_DIGIT_COUNT_IN_SHORT_PLAN)
+		? MIN_DIGIT_COUNT_IN_SHORT_PLAN
+		: MIN_DIGIT_COUNT;
+}

@@ -1,0 +1,77 @@
+// Recognizes the numbers in folded text that are not phone numbers: dates, times and amounts.
+
+const DAY = String.raw`(?:3[01]|[12]\d|0?[1-9])`;
+const MONTH = "(?:1[0-2]|0?[1-9])";
+const MONTH_NAME = String.raw`\b(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)\.?`;
+const YEAR = String.raw`(?:19|20)\d\d`;
+const DATE = joinAlternatives([
+	String.raw`(?:${DAY}[./-]${MONTH}|${MONTH}[./-]${DAY})[./-](?:${YEAR}|\d\d)`,
+	`${YEAR}[./-]${MONTH}[./-]${DAY}`,
+	`${MONTH}/${YEAR}(?! \\d)`,
+]);
+const DATE_WITHOUT_YEAR = String.raw`${DAY}[./]${DAY}\.?`;
+
+const HOUR = String.raw`(?:2[0-4]|[01]?\d)`;
+const MINUTE = String.raw`[0-5]\d`;
+const COMPACT_TIME = String.raw`(?:2[0-4]|[01]\d)(?:00|15|30|45)`;
+
+const DECIMALS = String.raw`(?:[.,]\d\d?)?`;
+const NUMBER = joinAlternatives([
+	String.raw`[1-9]\d{0,2}(?:[,.']\d{3}){1,4}${DECIMALS}`,
+	String.raw`(?<!\d )[1-9]\d{0,2}(?: \d{3}){1,2}${DECIMALS}(?! \d)`,
+	String.raw`[1-9]\d{0,11}${DECIMALS}`,
+]);
+const NUMBER_RANGE = `${NUMBER}(?: ?- ?${NUMBER}(?! \\d))?`;
+const CURRENCY_CODE = "usd|eur|gbp|cad|aud|nzd|chf|inr|jpy|rs|kr";
+const CURRENCY_NAME = "dollars|bucks|euros?|pounds|quid|rupees|pesos|yen|grand";
+const MONEY_VERB =
+	"owe[sd]?|len[dt]|loan(?:ed)?|borrow(?:ed)?|paid|spent|costs?|worth|earn(?:s|ed)?";
+const COUNT_UNIT = "times|calls|texts|messages|minutes|hours|days|weeks|months|years";
+
+// A quantity is never a part of a longer number, such as "06.12.24" in "06.12.24.56.78".
+const START = String.raw`(?=\d)(?<!\d[.,/-]?|\+)`;
+const END = String.raw`(?![.,/-]?\d)`;
+const DIALING_PREFIX = String.raw`(?:[+(]|(?<![\d./-])0)\d[\d ()]{0,8}`;
+
+const UNAMBIGUOUS_QUANTITIES = [
+	String.raw`(?<!\d)${HOUR}:${MINUTE}(?::${MINUTE})?(?!\d)`,
+	String.raw`${START}(?:1[0-2]|[1-9])(?:\.${MINUTE}|${MINUTE}-${HOUR}${MINUTE})? ?[ap]\.?m\b`,
+	`${START}(?<!${DIALING_PREFIX})${DATE}(?:-${DATE})?${END}`,
+	`${MONTH_NAME} (?:${DAY}(?: ?- ?${DAY})?,? )?${YEAR}${END}`,
+	String.raw`(?:\p{Sc}|\b(?:${CURRENCY_CODE})\.?)(?<!\d ?\p{Sc}|\d ?[a-z.]{2,4}) ?${NUMBER_RANGE}${END}`,
+	String.raw`${START}${NUMBER_RANGE} ?(?:\p{Sc}(?!\d)|(?:${CURRENCY_CODE}|${CURRENCY_NAME})\b)`,
+	String.raw`\b(?:${MONEY_VERB})(?: me| us| him| her| them| you)? [1-9]\d{0,7}${END}(?! \d)`,
+	String.raw`${START}[1-9]\d{0,2}(?:,\d{2,3}){0,3},\d{3}${DECIMALS}${END}`,
+	String.raw`${START}[1-9]\d?0{0,6} (?:${COUNT_UNIT})\b`,
+].map((source) => new RegExp(source, "gu"));
+
+const LIKELY_QUANTITY = new RegExp(
+	`^${joinAlternatives([
+		String.raw`${YEAR}(?:[ ,/-]{1,3}${YEAR})+|${YEAR}[/-]\d\d`,
+		`${DATE_WITHOUT_YEAR}(?:[ -]{1,3}${DATE_WITHOUT_YEAR})+(?:[./]${YEAR})?`,
+		`(?:${DAY} ${MONTH}|${MONTH} ${DAY}|${DAY}-${DAY}[./]${MONTH})[ ./]${YEAR}`,
+		String.raw`${HOUR}\.${MINUTE} ?- ?${HOUR}\.${MINUTE}`,
+		`${COMPACT_TIME} ?- ?${COMPACT_TIME}`,
+		String.raw`[1-9]\d{0,3}[05]0 ?- ?[1-9]\d{0,3}00`,
+		String.raw`[1-9]\d{0,2}(?:[ .]\d\d0[ .]000|0{5,})`,
+		String.raw`[1-9]\d{0,6}[.,]\d\d`,
+		String.raw`[1-9]\d{0,2}(?:[ .]\d{3})+,\d\d`,
+	])}$`,
+);
+
+/** Overwrites each date, time and amount that no phone number resembles. Keeps every index. */
+export function maskQuantities(text: string): string {
+	return UNAMBIGUOUS_QUANTITIES.reduce(
+		(maskedText, pattern) => maskedText.replace(pattern, (match) => "#".repeat(match.length)),
+		text,
+	);
+}
+
+/** Whether all of digitSequence has the shape of a quantity, such as "2019-2023" or "1 500 000". */
+export function isLikelyQuantity(digitSequence: string): boolean {
+	return LIKELY_QUANTITY.test(digitSequence);
+}
+
+function joinAlternatives(sources: string[]): string {
+	return `(?:${sources.join("|")})`;
+}

@@ -1,0 +1,6 @@
+/** UTF-16 indexes: start is inclusive, end is exclusive. */
+export type TextRange = { start: number; end: number };
+
+export function getMatchRange(match: RegExpExecArray): TextRange {
+	return { start: match.index, end: match.index + match[0].length };
+}
