@@ -1,7 +1,8 @@
 import { findMatches, hasMatch } from "./match-patterns";
+import { restoreCapitalization } from "./restore-capitalization";
 
 const WEEKDAY = "(?:mon|tues|wednes|thurs|fri|satur|sun)day";
-const WEEKDAY_NAME = new RegExp(WEEKDAY);
+const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY}`);
 const DAY_PATTERNS = [
 	`(?:this |next )?${WEEKDAY}(?: morning| afternoon| evening| night)?`,
 	"tomorrow(?: morning| afternoon| evening| night)?",
@@ -18,8 +19,7 @@ const PAST_REQUEST_PATTERNS = [
 export type CueSentence = { prefix: string; suffix: string };
 
 function formatDay(day: string): string {
-	const phrase = day.search(WEEKDAY_NAME) === 0 ? `on ${day}` : day;
-	return phrase.replace(WEEKDAY_NAME, (name) => name.charAt(0).toUpperCase() + name.slice(1));
+	return restoreCapitalization(LEADING_WEEKDAY.test(day) ? `on ${day}` : day);
 }
 
 /**

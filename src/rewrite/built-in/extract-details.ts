@@ -4,23 +4,29 @@ import type { Situation } from "./catalog/catalog-entry";
 import { extractDay } from "./extract-day";
 import { findMentions, type Mention } from "./find-mentions";
 import { normalizeVent } from "./match-patterns";
+import { restoreCapitalization } from "./restore-capitalization";
 
 export type Details = {
 	situation: Situation;
-	/** The lexicon word or amount that the situation's cue captured, such as "drill" or "$200". */
-	capture: string | null;
+	/** The word or amount that the cue captured, such as "drill" or "$200", or an empty string. */
+	capture: string;
 	/** An adverbial phrase, such as "on Saturday" or "tomorrow". */
 	day: string | null;
 };
 
+/** A later mention may shorten the first: "the birthday party", then "the party". */
+function isRepetition(first: Mention, later: Mention): boolean {
+	return later.situation === first.situation && first.capture.endsWith(later.capture);
+}
+
 function selectDetails(vent: string, mentions: Mention[]): Details | null {
-	const [first] = mentions;
-	if (!first) return null;
-	const { situation, capture, sentence } = first;
-	const isUnambiguous = mentions.every(
-		(mention) => mention.situation === situation && mention.capture === capture,
-	);
-	return isUnambiguous ? { situation, capture, day: extractDay(vent, sentence) } : null;
+	const [first, ...laterMentions] = mentions;
+	if (!first || !laterMentions.every((later) => isRepetition(first, later))) return null;
+	return {
+		situation: first.situation,
+		capture: restoreCapitalization(first.capture),
+		day: extractDay(vent, first.sentence),
+	};
 }
 
 /** Returns null unless text describes exactly one of the intent's situations. */

@@ -16,7 +16,7 @@ const NEGATED_CONTEXTS = [
 	"(?:not|isnt|didnt|never) (?:even )?(?:asking|ask|asked) (?:me to|for)(?: \\w+)? CUE",
 ];
 
-export type Mention = { situation: Situation; capture: string | null; sentence: CueSentence };
+export type Mention = { situation: Situation; capture: string; sentence: CueSentence };
 
 function getEndIndex(match: RegExpExecArray): number {
 	return match.index + match[0].length;
@@ -56,7 +56,7 @@ export function findMentions(vent: string, entry: CatalogEntry): Mention[] {
 		earlierMatches.push(...matches);
 		for (const match of matches) {
 			const sentence = getCueSentence(vent, match);
-			const capture = match.slice(1).find((group) => group !== undefined) ?? null;
+			const capture = match.slice(1).find((group) => group !== undefined) ?? "";
 			if (isRelevant(sentence, entry)) mentions.push({ situation, capture, sentence });
 		}
 	}

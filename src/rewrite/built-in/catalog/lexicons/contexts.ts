@@ -1,0 +1,31 @@
+import type { Patterns } from "../catalog-entry";
+
+const CLAUSE_STARTS = "but|because|when|while|so|after|since|though|until|unless|and (?:i|then)";
+
+/** Returns a pattern for up to maxWordCount words, each after a space, within one clause. */
+export function createGapPattern(maxWordCount: number): string {
+	return `(?: (?!(?:${CLAUSE_STARTS})\\b)[\\w$£€]+){0,${maxWordCount}}`;
+}
+
+const REQUEST_VERBS = [
+	"ask(?:s|ed|ing)?|want(?:s|ing)?|expect(?:s|ing)?|needs?|beg(?:s|ged|ging)|demand(?:s|ing)",
+	"assum(?:es?|ed|ing)|guilt\\w*|pressur\\w+|push(?:es|ing)|nag(?:s|ging)|pester\\w*|insist\\w*",
+	"(?:volunteered|told|tells|telling|signed|roped|roping|get|making|hit|hitting|bugging) (?:me|us)",
+	"(?:can|could|will|would) (?:i|you)|(?:thinks?|decided|says) (?:i|im|ill)|im supposed to",
+].join("|");
+const REFUSALS = [
+	"(?:im|i am) not|i (?:really |just )?(?:wont|will not|cant|cannot|refuse to)",
+	"(?:dont|do not) want to|(?:sick|tired) of|(?:im|i am|so) done|no way|no more|^ ?not",
+].join("|");
+
+/** The cue is what the other person asks for, or what the user refuses. */
+export const REQUEST_CONTEXTS: Patterns = [
+	`(?<!\\bi )(?:${REQUEST_VERBS})${createGapPattern(6)} CUE`,
+	`(?:${REFUSALS})${createGapPattern(4)} CUE`,
+];
+
+export const PAST_CONTEXTS: Patterns = [
+	`CUE${createGapPattern(3)} (?:last (?!minute|second)\\w+|yesterday|ago)`,
+	`(?:last (?:year|month|week|weekend|time)|already),?${createGapPattern(2)} CUE`,
+	`last (?:year|month|time),?${createGapPattern(7)} CUE`,
+];

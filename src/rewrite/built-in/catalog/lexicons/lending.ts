@@ -1,0 +1,19 @@
+import type { Situation } from "../catalog-entry";
+import { BELONGING } from "./belongings";
+
+const LENDING_SLOTS = {
+	empathy: "it would make things easier for you",
+	wish: "you find something that works",
+};
+
+/** A request to borrow a thing can be ranked as a loan or as a favor. */
+export const LENDING_SITUATIONS: readonly Situation[] = [
+	{
+		cues: [`(?:borrow(?:ing)?|use|(?:lend|loan)(?:ing)?(?: \\w+)?) (?:my|our) ${BELONGING}`],
+		slots: { ...LENDING_SLOTS, action: "lend you my {capture}" },
+	},
+	{
+		cues: ["borrow(?:ing)? (?:my|our) (?!money|savings|cash|last|rent|hard)[a-z]+"],
+		slots: { ...LENDING_SLOTS, action: "lend that out" },
+	},
+];
