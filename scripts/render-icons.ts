@@ -9,8 +9,8 @@ type ImageSpec = { name: string; size: number; background?: string; html?: strin
 const ASSETS_DIRECTORY = join(__dirname, "../assets");
 const LOGO_SVG = readFileSync(join(ASSETS_DIRECTORY, "logo.svg"), "utf8");
 const ICON_SIZE = 1024;
-const ICON_LOGO_WIDTH_PERCENT = 62;
-const ICON_LOGO_OFFSET_PERCENT = -8;
+const ICON_LOGO_WIDTH_PERCENT = 66;
+const ICON_LOGO_OFFSET_PERCENT = -6;
 /** Android shows only the central 72 dp of an adaptive icon's 108 dp. */
 const ADAPTIVE_SCALE = 72 / 108;
 const GRAIN_SIZE = 256;
@@ -18,7 +18,7 @@ const GRAIN_SEED = "leeway";
 const GRAIN_COLORS = ["#00000012", "#00000006", "#FFFFFF06", "#FFFFFF12"];
 
 function createGradientCss(scale: number): string {
-	const shape = `${170 * scale}% ${78 * scale}% at 50% ${50 + 82 * scale}%`;
+	const shape = `${125 * scale}% ${56 * scale}% at 50% ${50 + 64 * scale}%`;
 	const stops = "#FFC46B 0%, #FF8A5B 26%, #B678F5 46%, #4C8DF6 62%, transparent 100%";
 	return `radial-gradient(${shape}, ${stops}), #050507`;
 }
