@@ -4,7 +4,7 @@ import { findLabel } from "./find-label";
 import { findPhoneNumbers } from "./find-phone-numbers";
 import { foldText } from "./fold-text";
 import { PLACEHOLDER_PATTERN, type PlaceholderKind, type Placeholders } from "./placeholder";
-import type { TextRange } from "./text-range";
+import type { TextRange } from "./text-match";
 
 export type AnonymizationInput = VentInput & {
 	/** ISO 3166-1 alpha-2 code. An unknown code is treated as null. */

@@ -1,8 +1,9 @@
 import { type FoldedText, getSourceRange } from "./fold-text";
-import { getMatchRange, type TextRange } from "./text-range";
+import { getMatchRange, type TextRange } from "./text-match";
 import { UNSPACED_SCRIPT } from "./unspaced-script";
 
-const LETTER = String.raw`(?:(?!${UNSPACED_SCRIPT})[\p{L}\p{M}])`;
+/** Latin to Sinhala. As ranges, because each \p{L} in a pattern is slow to compile. */
+const LETTER = String.raw`[a-z\u00DF-\u060B\u0620-\u0963\u0971-\u0DFF]`;
 const ATOM = String.raw`(?:${LETTER}|[\d_])+`;
 const DOT = String.raw`(?:\.| dot | ?[(\[]dot[)\]] ?)`;
 const LOCAL_SEPARATOR = `(?:[.'+%&=#$*~-]{1,2}|${DOT}| underscore )`;

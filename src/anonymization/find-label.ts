@@ -1,6 +1,6 @@
-import { type FoldedText, getSourceRange } from "./fold-text";
+import { type FoldedText, getSourceRange, hasPartialCharacter } from "./fold-text";
 import { getLabelTerms } from "./get-label-terms";
-import { getMatchRange, type TextRange } from "./text-range";
+import { getMatchRange, isMatchAt, type TextRange } from "./text-match";
 import { UNSPACED_SCRIPT } from "./unspaced-script";
 
 // Modifier letters (Lm) are left out because one of them, "ʼ", is typed as an apostrophe.
@@ -18,7 +18,9 @@ export function findLabel(foldedText: FoldedText, label: string): TextRange[] {
 	const { source, text } = foldedText;
 	return getLabelTerms(label)
 		.flatMap((term) => [...text.matchAll(createTermPattern(term))])
-		.map((match) => getSourceRange(foldedText, getMatchRange(match)))
+		.map(getMatchRange)
+		.filter((range) => !hasPartialCharacter(foldedText, range))
+		.map((range) => getSourceRange(foldedText, range))
 		.filter((range) => hasWordStart(source, range) && hasWordEnd(source, range));
 }
 
@@ -38,9 +40,4 @@ function hasWordEnd(source: string, { start, end }: TextRange): boolean {
 	if (!isMatchAt(INSIDE_WORD, source, end)) return true;
 	// An initial has no bare possessive, or the label "A" would match "as".
 	return end - start > 1 && isMatchAt(BARE_POSSESSIVE, source, end);
-}
-
-function isMatchAt(stickyPattern: RegExp, text: string, index: number): boolean {
-	stickyPattern.lastIndex = index;
-	return stickyPattern.test(text);
 }

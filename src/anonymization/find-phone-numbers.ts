@@ -1,14 +1,14 @@
 import { isSupportedCountry, Metadata } from "libphonenumber-js/min";
 import { type FoldedText, getSourceRange } from "./fold-text";
 import { isLikelyQuantity, maskQuantities } from "./quantities";
-import { getMatchRange, type TextRange } from "./text-range";
+import { getMatchRange, isMatchAt, type TextRange } from "./text-match";
 
 const MIN_DIGIT_COUNT = 7;
-const MIN_DIGIT_COUNT_IN_SHORT_PLAN = 6;
+const SHORT_DIGIT_COUNT = 6;
 const MIN_DIGIT_COUNT_AFTER_CUE = 5;
 
-const SEPARATOR = String.raw`(?: ?[/-] ?|--|[.,_*~·•ー・]| [.·•] |[ \t]{1,3})`;
-const AREA_CODE = String.raw`\( ?\+?\d{1,5} ?\)${SEPARATOR}?`;
+const SEPARATOR = String.raw`(?: ?[/-]\s?|--|[.,_*~·•ー・]| [.·•] |[ \t]{1,3})`;
+const AREA_CODE = String.raw`\( ?\+?\d[\d -]{0,6}\)${SEPARATOR}?`;
 const EXTENSION = String.raw`,? ?(?:x|ext\.?|extension) ?\d{1,6}(?!${SEPARATOR}?\d)`;
 const DIGIT_SEQUENCE = new RegExp(
 	String.raw`(?:\+ ?)?(?:${AREA_CODE})?\d+(?:(?:${SEPARATOR}?${AREA_CODE}|${SEPARATOR})\d+)*(?:${EXTENSION})?`,
@@ -16,7 +16,7 @@ const DIGIT_SEQUENCE = new RegExp(
 );
 const SEPARATOR_BETWEEN_NUMBERS =
 	/(?=[ ,/])(?<=(?:\d[.-]?){7})(?: [/-] |[ ,/])(?=(?:[ ().-]{0,2}\d){7})/g;
-const PRECEDING_CUE =
+const AFTER_CUE =
 	/(?<=\b(?:call|text|ring|dial|phone|tel|mobile|cell|landline|whatsapp|fax|number)(?: me| us| him| her| them)?(?: is| at| on)?[:.]? ?)/y;
 const NON_DIGIT = /\D/g;
 
@@ -49,18 +49,23 @@ export function findPhoneNumbers(foldedText: FoldedText, region: string | null):
 
 function isPhoneNumber(match: RegExpExecArray, minDigitCount: number): boolean {
 	const digitCount = match[0].replace(NON_DIGIT, "").length;
-	if (digitCount < MIN_DIGIT_COUNT_AFTER_CUE) return false;
-	PRECEDING_CUE.lastIndex = match.index;
-	if (PRECEDING_CUE.test(match.input)) return true;
-	return digitCount >= minDigitCount && !isLikelyQuantity(match[0]);
+	if (digitCount >= minDigitCount && !isLikelyQuantity(match[0])) return true;
+	return digitCount >= MIN_DIGIT_COUNT_AFTER_CUE && isMatchAt(AFTER_CUE, match.input, match.index);
 }
 
+/**
+ * Short numbers are ordinary where no number is long. Elsewhere, the lengths below
+ * SHORT_DIGIT_COUNT belong to service codes, and such a number is more likely an amount.
+ */
 function getMinDigitCount(region: string | null): number {
-	const country = region?.toUpperCase() ?? "";
-	if (!isSupportedCountry(country)) return MIN_DIGIT_COUNT;
+	const lengths = getPossibleLengths(region?.toUpperCase() ?? "") ?? [MIN_DIGIT_COUNT];
+	if (Math.max(...lengths) <= MIN_DIGIT_COUNT) return Math.min(...lengths);
+	return lengths.includes(SHORT_DIGIT_COUNT) ? SHORT_DIGIT_COUNT : MIN_DIGIT_COUNT;
+}
+
+function getPossibleLengths(region: string): number[] | undefined {
+	if (!isSupportedCountry(region)) return undefined;
 	const metadata = new Metadata();
-	metadata.selectNumberingPlan(country);
-	return metadata.numberingPlan?.possibleLengths().includes(MIN_DIGIT_COUNT_IN_SHORT_PLAN)
-		? MIN_DIGIT_COUNT_IN_SHORT_PLAN
-		: MIN_DIGIT_COUNT;
+	metadata.selectNumberingPlan(region);
+	return metadata.numberingPlan?.possibleLengths();
 }

@@ -1,5 +1,5 @@
 import { normalizeText } from "@/src/domain/text";
-import type { TextRange } from "./text-range";
+import type { TextRange } from "./text-match";
 
 /** A canonical spelling of source to search in, with the mapping back to source. */
 export type FoldedText = {
@@ -14,6 +14,8 @@ const IGNORED_CHARACTER =
 	/\p{Cf}|\u0640|[\uFE00-\uFE0F\u20E3\u0591-\u05BD\u05C1\u05C2\u064B-\u065F]/gu;
 const DASH = /[\p{Pd}\u2212]/gu;
 const DIGIT = /\p{Nd}/gu;
+/** Bounds the folded length: one Arabic ligature normalizes to 18 characters. */
+const MAX_EXPANSION_LENGTH = 3;
 
 /** Letters that Unicode normalization does not decompose. */
 const BASE_LETTERS: Record<string, string> = {
@@ -53,11 +55,19 @@ export function getSourceRange({ source, sourceIndexes }: FoldedText, range: Tex
 	};
 }
 
+/** Whether range covers only a part of a source character, such as a Hangul syllable. */
+export function hasPartialCharacter({ sourceIndexes }: FoldedText, range: TextRange): boolean {
+	return [range.start, range.end].some(
+		(index) => sourceIndexes[index] === sourceIndexes[index - 1],
+	);
+}
+
 function foldCharacter(character: string): string {
 	const normalized = normalizeText(character)
 		.replace(IGNORED_CHARACTER, "")
 		.replace(DASH, "-")
 		.replace(DIGIT, convertToAsciiDigit);
+	if (normalized.length > MAX_EXPANSION_LENGTH) return character;
 	return BASE_LETTERS[normalized] ?? normalized;
 }
 

@@ -1,12 +1,11 @@
 import { foldText } from "./fold-text";
 import { UNSPACED_SCRIPT } from "./unspaced-script";
 
-/** Words that connect or qualify the names in a label, as in "my old friend Dana from work". */
+/** Words that give the context of a name, as in "Ms Dana from my work". */
 const STOP_WORDS = createWordSet(`
 	my our your his her their the that this an and or from at of in on to for with who about
-	mr mrs ms miss dr prof sir jr sr old older younger new big little best former other half step
-	law next door upstairs downstairs work office job school college uni class gym home team club
-	group chat book
+	mr mrs ms miss dr prof sir jr sr door upstairs downstairs work office job school college uni
+	class gym home team club group chat
 `);
 
 const ROLE_WORDS = createWordSet(`
@@ -16,6 +15,9 @@ const ROLE_WORDS = createWordSet(`
 	neighbor neighbour roommate flatmate housemate
 `);
 
+/** Matched in context, because "Best", "Little" and "Law" are surnames at the end of a label. */
+const QUALIFIER =
+	/(?<!\S)(?:old|older|younger|new|big|little|best|former|other|half|step|next|book)[ -]|\bin[ -]laws?\b/g;
 const POSSESSIVE_ENDING = /'s\b/g;
 const COMPOUND_WORD = /[\p{L}\p{M}]+(?:['.-][\p{L}\p{M}]+)+/gu;
 const SIMPLE_WORD = /[\p{L}\p{M}]+/gu;
@@ -28,7 +30,7 @@ const INITIAL = new RegExp(`^(?!${UNSPACED_SCRIPT}).$`, "u");
 export function getLabelTerms(label: string): string[] {
 	const foldedLabel = foldText(label).text.trim();
 	if (foldedLabel === "") return [];
-	const baseLabel = foldedLabel.replace(POSSESSIVE_ENDING, "");
+	const baseLabel = foldedLabel.replace(QUALIFIER, " ").replace(POSSESSIVE_ENDING, "");
 	const words = [COMPOUND_WORD, SIMPLE_WORD]
 		.flatMap((pattern) => baseLabel.match(pattern) ?? [])
 		.filter((word) => !STOP_WORDS.has(word) && !INITIAL.test(word));

@@ -21,8 +21,9 @@ const NUMBER = joinAlternatives([
 	String.raw`(?<!\d )[1-9]\d{0,2}(?: \d{3}){1,2}${DECIMALS}(?! \d)`,
 	String.raw`[1-9]\d{0,11}${DECIMALS}`,
 ]);
-const NUMBER_RANGE = `${NUMBER}(?: ?- ?${NUMBER}(?! \\d))?`;
-const CURRENCY_CODE = "usd|eur|gbp|cad|aud|nzd|chf|inr|jpy|rs|kr";
+const NUMBER_RANGE = String.raw`${NUMBER}(?: ?- ?[1-9]\d{0,5}(?! \d))?`;
+const THOUSANDS = String.raw`[1-9]\d{0,2}[ .]?000`;
+const CURRENCY = String.raw`(?:\p{Sc}|(?<![a-z])(?:usd|eur|gbp|cad|aud|nzd|chf|inr|jpy|rs|kr)(?![a-z])\.?)`;
 const CURRENCY_NAME = "dollars|bucks|euros?|pounds|quid|rupees|pesos|yen|grand";
 const MONEY_VERB =
 	"owe[sd]?|len[dt]|loan(?:ed)?|borrow(?:ed)?|paid|spent|costs?|worth|earn(?:s|ed)?";
@@ -34,28 +35,46 @@ const END = String.raw`(?![.,/-]?\d)`;
 const DIALING_PREFIX = String.raw`(?:[+(]|(?<![\d./-])0)\d[\d ()]{0,8}`;
 
 const UNAMBIGUOUS_QUANTITIES = [
+	// 10:30
 	String.raw`(?<!\d)${HOUR}:${MINUTE}(?::${MINUTE})?(?!\d)`,
+	// 3am, 930-1030pm
 	String.raw`${START}(?:1[0-2]|[1-9])(?:\.${MINUTE}|${MINUTE}-${HOUR}${MINUTE})? ?[ap]\.?m\b`,
+	// 12/03/2024, but not the end of +7 4852 12-10-24
 	`${START}(?<!${DIALING_PREFIX})${DATE}(?:-${DATE})?${END}`,
+	// march 12-15 2024
 	`${MONTH_NAME} (?:${DAY}(?: ?- ?${DAY})?,? )?${YEAR}${END}`,
-	String.raw`(?:\p{Sc}|\b(?:${CURRENCY_CODE})\.?)(?<!\d ?\p{Sc}|\d ?[a-z.]{2,4}) ?${NUMBER_RANGE}${END}`,
-	String.raw`${START}${NUMBER_RANGE} ?(?:\p{Sc}(?!\d)|(?:${CURRENCY_CODE}|${CURRENCY_NAME})\b)`,
-	String.raw`\b(?:${MONEY_VERB})(?: me| us| him| her| them| you)? [1-9]\d{0,7}${END}(?! \d)`,
+	// $1200-1575, but not the second number in 50€ 612345678
+	String.raw`(?<!\d ?)${CURRENCY} ?${NUMBER_RANGE}${END}`,
+	// 1 234 567 €, but not the first number in 5551234 $50
+	String.raw`${START}${NUMBER_RANGE} ?(?:${CURRENCY}|(?:${CURRENCY_NAME})\b)(?!\.? ?\d)`,
+	// owes me 1234567
+	String.raw`\b(?:${MONEY_VERB})(?: me| us| him| her| them| you)? [1-9]\d{0,6}${END}(?! \d)`,
+	// 1,234,567
 	String.raw`${START}[1-9]\d{0,2}(?:,\d{2,3}){0,3},\d{3}${DECIMALS}${END}`,
+	// 20 times
 	String.raw`${START}[1-9]\d?0{0,6} (?:${COUNT_UNIT})\b`,
 ].map((source) => new RegExp(source, "gu"));
 
 const LIKELY_QUANTITY = new RegExp(
 	`^${joinAlternatives([
-		String.raw`${YEAR}(?:[ ,/-]{1,3}${YEAR})+|${YEAR}[/-]\d\d`,
+		// 2019-2023, 2019/20
+		String.raw`${YEAR}(?:[\s,/-]{1,3}${YEAR})+|${YEAR}[/-]\d\d`,
+		// 12/20-12/27
 		`${DATE_WITHOUT_YEAR}(?:[ -]{1,3}${DATE_WITHOUT_YEAR})+(?:[./]${YEAR})?`,
+		// 12 03 2024, 12-15/03/2024
 		`(?:${DAY} ${MONTH}|${MONTH} ${DAY}|${DAY}-${DAY}[./]${MONTH})[ ./]${YEAR}`,
+		// 9.30-10.30
 		String.raw`${HOUR}\.${MINUTE} ?- ?${HOUR}\.${MINUTE}`,
+		// 0900-1700
 		`${COMPACT_TIME} ?- ?${COMPACT_TIME}`,
+		// 1200-1500
 		String.raw`[1-9]\d{0,3}[05]0 ?- ?[1-9]\d{0,3}00`,
-		String.raw`[1-9]\d{0,2}(?:[ .]\d\d0[ .]000|0{5,})`,
-		String.raw`[1-9]\d{0,6}[.,]\d\d`,
-		String.raw`[1-9]\d{0,2}(?:[ .]\d{3})+,\d\d`,
+		// 150000, 10.000-15.000
+		`${THOUSANDS}(?: ?- ?${THOUSANDS})?`,
+		// 1 500 000, 2000000, 1.234.567
+		String.raw`[1-9]\d{0,2}(?:[ .]\d\d0[ .]000|0{5,6})|[1-9]\.\d{3}\.\d{3}`,
+		// 12345.67, 12 345,67
+		String.raw`[1-9]\d{0,6}[.,]\d\d|[1-9]\d{0,2}(?:[ .]\d{3})+,\d\d`,
 	])}$`,
 );
 

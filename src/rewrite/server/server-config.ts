@@ -6,7 +6,7 @@ const ENDPOINT_PATH = "/chat/completions";
 /** llama.cpp, Ollama and vLLM all serve the endpoint under this path. */
 const DEFAULT_BASE_PATH = "/v1";
 const LOOPBACK_HOSTNAME = /^(?:localhost|127(?:\.\d{1,3}){3}|\[::1\])$/;
-const SCHEME = /^(?:https?\b[:/]|[a-z]+:(?!\d))/i;
+const ADDRESS_WITHOUT_SCHEME = /^[^:/]+(?::\d+)?(?:\/(?!\/)|$)/;
 
 /**
  * Resolves a host, a base URL or an endpoint URL to the URL of the chat-completions endpoint.
@@ -30,9 +30,9 @@ export function getBuildServerConfig(): ServerConfig | null {
 }
 
 function parseHttpUrl(address: string): URL | null {
-	if (/\s|^\//.test(address)) return null;
+	if (/\s/.test(address)) return null;
 	try {
-		const url = new URL(SCHEME.test(address) ? address : `https://${address}`);
+		const url = new URL(ADDRESS_WITHOUT_SCHEME.test(address) ? `https://${address}` : address);
 		return url.protocol === "https:" || url.protocol === "http:" ? url : null;
 	} catch {
 		return null;

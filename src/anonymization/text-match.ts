@@ -4,3 +4,8 @@ export type TextRange = { start: number; end: number };
 export function getMatchRange(match: RegExpExecArray): TextRange {
 	return { start: match.index, end: match.index + match[0].length };
 }
+
+export function isMatchAt(stickyPattern: RegExp, text: string, index: number): boolean {
+	stickyPattern.lastIndex = index;
+	return stickyPattern.test(text);
+}
