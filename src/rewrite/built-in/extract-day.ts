@@ -13,7 +13,7 @@ const DAY_CONNECTOR =
 	/^(?: (?:to|at|for|with|from|in) (?:(?:the|her|his|their|your|my) )?\w+)?(?: again| is)?(?: all day| on)? $/;
 const RANGE_SUFFIX = /^(?: (?:to|through|thru|until|till|or|week|after|before|onwards?|of)\b|\/)/;
 const PAST_REQUEST_PATTERNS = [
-	"made me|had (?:me|to)|forced|dragged|expected|wanted|ended up|went|was|were|didnt|did|spent",
+	"made me|had (?:me|to)|forced|dragged|expected|wanted|ended up|went|was|were|didnt|(?<!why )did|spent",
 ];
 
 export type CueSentence = { prefix: string; suffix: string };

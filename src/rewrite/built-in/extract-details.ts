@@ -22,10 +22,11 @@ function isRepetition(first: Mention, later: Mention): boolean {
 function selectDetails(vent: string, mentions: Mention[]): Details | null {
 	const [first, ...laterMentions] = mentions;
 	if (!first || !laterMentions.every((later) => isRepetition(first, later))) return null;
+	const days = mentions.map(({ sentence }) => extractDay(vent, sentence));
 	return {
 		situation: first.situation,
 		capture: restoreCapitalization(first.capture),
-		day: extractDay(vent, first.sentence),
+		day: days.find((day) => day !== null) ?? null,
 	};
 }
 

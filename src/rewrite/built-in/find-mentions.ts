@@ -1,4 +1,5 @@
-import type { CatalogEntry, Situation } from "./catalog/catalog-entry";
+import type { CatalogEntry, Patterns, Situation } from "./catalog/catalog-entry";
+import { COMPLAINT_CONTEXTS, NEGATED_CONTEXTS } from "./catalog/lexicons/contexts";
 import type { CueSentence } from "./extract-day";
 import { findMatches, hasMatch } from "./match-patterns";
 
@@ -6,15 +7,9 @@ import { findMatches, hasMatch } from "./match-patterns";
 const MAX_CONTEXT_LENGTH = 90;
 /** Bounds the work for a vent that repeats a cue hundreds of times. */
 const MAX_MATCHES_PER_SITUATION = 12;
+const MAX_SHORT_VENT_LENGTH = 120;
+const MIN_LONG_VENT_LENGTH = 300;
 const SENTENCE_BOUNDARY = /[!?;\n]|\.(?!\d)/;
-const NEGATED_CONTEXTS = [
-	"(?:i (?:dont|do not|wouldnt) mind|i dont care about|never mind)(?: \\w+){0,3} CUE",
-	"(?:im|i am|id be) (?:fine|ok|okay|happy|glad) (?:with|to)(?: \\w+){0,3} CUE",
-	"(?:its not|it is not|it isnt|this isnt|not about)(?: even| about| the| a| an){0,3} CUE",
-	"CUE (?:is|are|would be) (?:fine|ok|okay|one thing|not the (?:problem|issue))",
-	"CUE (?:isnt|arent) the (?:problem|issue)",
-	"(?:not|isnt|didnt|never) (?:even )?(?:asking|ask|asked) (?:me to|for)(?: \\w+)? CUE",
-];
 
 export type Mention = { situation: Situation; capture: string; sentence: CueSentence };
 
@@ -36,9 +31,16 @@ function getCueSentence(vent: string, match: RegExpExecArray): CueSentence {
 	};
 }
 
-function isRelevant({ prefix, suffix }: CueSentence, entry: CatalogEntry): boolean {
+function getRequiredContexts(vent: string, entry: CatalogEntry): Patterns | undefined {
+	if (entry.isShortVentExempt && vent.length <= MAX_SHORT_VENT_LENGTH) return undefined;
+	if (vent.length < MIN_LONG_VENT_LENGTH) return entry.requiredContexts;
+	return entry.requiredContexts ?? COMPLAINT_CONTEXTS;
+}
+
+function isRelevant(vent: string, { prefix, suffix }: CueSentence, entry: CatalogEntry): boolean {
+	const requiredContexts = getRequiredContexts(vent, entry);
 	const context = `${prefix}CUE${suffix}`;
-	if (entry.requiredContexts && !hasMatch(context, entry.requiredContexts)) return false;
+	if (requiredContexts && !hasMatch(context, requiredContexts)) return false;
 	if (entry.excludedContexts && hasMatch(context, entry.excludedContexts)) return false;
 	return !hasMatch(context, NEGATED_CONTEXTS);
 }
@@ -57,7 +59,7 @@ export function findMentions(vent: string, entry: CatalogEntry): Mention[] {
 		for (const match of matches) {
 			const sentence = getCueSentence(vent, match);
 			const capture = match.slice(1).find((group) => group !== undefined) ?? "";
-			if (isRelevant(sentence, entry)) mentions.push({ situation, capture, sentence });
+			if (isRelevant(vent, sentence, entry)) mentions.push({ situation, capture, sentence });
 		}
 	}
 	return mentions;

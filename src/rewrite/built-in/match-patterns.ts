@@ -11,10 +11,12 @@ const ABBREVIATIONS = new Map([
 	["tonite", "tonight"],
 	["wanna", "want to"],
 	["gonna", "going to"],
+	["wknd", "weekend"],
 	["abt", "about"],
 	["bc", "because"],
 	["cuz", "because"],
 ]);
+const INTENSIFIER = /\b(?:fucking|fuckin|effing|freaking|goddamn|damn|bloody) /g;
 const ABBREVIATION_PATTERNS = [...ABBREVIATIONS.keys()];
 
 const regExpCache = new Map<Patterns, RegExp>();
@@ -28,7 +30,8 @@ function getRegExp(patterns: Patterns): RegExp {
 
 /**
  * Returns lowercase text without apostrophes or hyphens, so that one pattern matches "won’t" and
- * "wont", or "co-sign" and "co sign". Each placeholder becomes the word "person".
+ * "wont", or "co-sign" and "co sign". Swear words between the words of a cue are removed, and each
+ * placeholder becomes the word "person".
  */
 export function normalizeVent(text: string): string {
 	return normalizeText(text)
@@ -36,6 +39,7 @@ export function normalizeVent(text: string): string {
 		.replace(/['"*]/g, "")
 		.replace(/ -+ |[–—()]/g, ", ")
 		.replace(/[-\t\r ]+/g, " ")
+		.replace(INTENSIFIER, "")
 		.replace(getRegExp(ABBREVIATION_PATTERNS), (word) => ABBREVIATIONS.get(word) ?? word);
 }
 

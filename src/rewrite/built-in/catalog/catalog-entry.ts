@@ -32,8 +32,13 @@ export type CatalogEntry = {
 	slots?: Slots;
 	/** Where two cues overlap in the vent, the earlier situation takes precedence. */
 	situations?: readonly Situation[];
-	/** One must match the cue's sentence, in which the token CUE replaces the cue. */
+	/**
+	 * One must match the cue's sentence, with CUE in place of the cue. The default is
+	 * COMPLAINT_CONTEXTS in a long vent, and no requirement otherwise.
+	 */
 	requiredContexts?: Patterns;
-	/** None may match the cue's sentence, in which the token CUE replaces the cue. */
+	/** Waives requiredContexts in a short vent, which has no room for a passing mention. */
+	isShortVentExempt?: boolean;
+	/** None may match the cue's sentence, with CUE in place of the cue. */
 	excludedContexts?: Patterns;
 };

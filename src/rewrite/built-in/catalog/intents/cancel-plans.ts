@@ -1,14 +1,22 @@
 import type { CatalogEntry } from "../catalog-entry";
-import { EVENT_LEXICON } from "../lexicons/events";
+import { EVENT_LEXICON, EVENTS } from "../lexicons/events";
 
 export const CANCEL_PLANS: CatalogEntry = {
 	...EVENT_LEXICON,
 	// The user may have agreed to something other than an event, so the default names none.
-	slots: { withdrawal: "go ahead with what we planned" },
-	situations: EVENT_LEXICON.situations?.map((situation) => ({
-		...situation,
-		slots: { toEvent: "", ...situation.slots, withdrawal: "make it {toEvent} {day}" },
-	})),
+	slots: { withdrawal: "go ahead with our plans" },
+	situations: [
+		{
+			cues: [
+				"be (?:a|her|his|their|your|the) (bridesmaid|groomsman|maid of honou?r|best man|plus one)",
+			],
+			slots: { withdrawal: "be your {capture}" },
+		},
+		...EVENTS.map((situation) => ({
+			...situation,
+			slots: { toEvent: "", ...situation.slots, withdrawal: "make it {toEvent} {day}" },
+		})),
+	],
 	templates: {
 		cold: [
 			"I can’t {withdrawal} after all.",

@@ -8,6 +8,7 @@ const ADVICE_WORDS =
 export const DECLINE_ADVICE: CatalogEntry = {
 	slots: { topic: "this" },
 	situations: TOPICS,
+	isShortVentExempt: true,
 	requiredContexts: [`(?:${ADVICE_WORDS})${createGapPattern(6)} CUE`, "(?:its|it is) CUE"],
 	excludedContexts: ["(?:at|after|before|since|during|for|fit) CUE"],
 	templates: {
@@ -37,10 +38,10 @@ export const DECLINE_ADVICE: CatalogEntry = {
 					"I understand it’s hard to watch someone do things differently than you would. I need you to leave decisions about {topic} to me. We can disagree and still be good with each other.",
 				work: "I understand it’s hard to watch someone do things differently than you would. I need you to leave decisions about {topic} to me. We can disagree and still work well together.",
 			},
-			"Thank you for caring enough to have an opinion. I’ve heard it, and now I need to find my own way with {topic}. I’d be really grateful for the room to do that.",
+			"Thank you for caring enough to have an opinion. I’ve heard it, and now I need to make my own choices about {topic}. I’d be really grateful for the room to do that.",
 			"I know your suggestions come from a good place. They’ve started to feel like pressure, so please let me make up my own mind about {topic}. I’m telling you because I want us to talk easily.",
 			"I respect your experience, and I know you’re trying to help. When it comes to {topic}, I need to make the call myself. Thank you for trusting me with it.",
-			"I realize you may be worried, and I don’t want to dismiss that. I’m still asking you to hold back on advice about {topic}. Your support means more to me than any answer could.",
+			"I realize you may be worried, and I don’t want to dismiss that. I’m still asking you to hold back on advice about {topic}. Your support means more to me than any suggestion could.",
 		],
 	},
 };

@@ -6,7 +6,8 @@ const TIME_OFF_CUES = [
 ];
 
 export const DECLINE_AFTER_HOURS_WORK: CatalogEntry = {
-	slots: { period: "outside my working hours" },
+	slots: { period: "outside my normal hours" },
+	excludedContexts: ["already(?: \\w+){0,2} CUE"],
 	situations: [
 		{
 			cues: ["(?:off|out|home|in) sick|sick (?:day|leave)"],
@@ -42,11 +43,11 @@ export const DECLINE_AFTER_HOURS_WORK: CatalogEntry = {
 			"Please keep work to my working hours. I’m not on call {period}.",
 		],
 		neutral: [
-			"I understand things come up. I won’t be working {period}, so please send anything you need during my regular hours.",
+			"I understand things come up. I won’t be working {period}, so please send anything you need while I’m at work.",
 			"So that you can plan around it, I’m not available {period}. Thanks for understanding.",
 			"I know there’s a lot to get done. I’m unavailable {period}, so this will need to wait until I’m back at work.",
 			"I want to be clear about my availability: I won’t be picking up work {period}. I appreciate you planning around that.",
-			"I realize the timing isn’t ideal. I’m not able to work {period}. My normal hours are the best time to reach me.",
+			"I realize the timing isn’t ideal. I’m not able to work {period}. It’s best to catch me during the working day.",
 			"I appreciate that this matters. I won’t be checking or answering work messages {period}. Thanks for bearing with me.",
 			"To avoid any confusion, I won’t be available {period}. Please save anything for me until I’m next working.",
 		],

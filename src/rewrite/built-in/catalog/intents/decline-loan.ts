@@ -2,6 +2,9 @@ import type { CatalogEntry } from "../catalog-entry";
 import { PAST_CONTEXTS, REQUEST_CONTEXTS } from "../lexicons/contexts";
 import { LENDING_SITUATIONS } from "../lexicons/lending";
 
+const LOAN_CUES = [
+	"borrow(?:ing)?|lend(?:ing)?|(?:loan(?:ing)?|spot(?:ting)?) (?:her|him|them|you)|(?:a|another) loan",
+];
 const CONTRIBUTION_SLOTS = { empathy: "this matters to you", wish: "it goes well" };
 const SIGNATURE_SLOTS = {
 	empathy: "a lot is riding on this",
@@ -15,6 +18,7 @@ export const DECLINE_LOAN: CatalogEntry = {
 	situations: [
 		...LENDING_SITUATIONS,
 		{ cues: ["co ?sign(?:ing|er)?"], slots: { ...SIGNATURE_SLOTS, action: "co-sign for you" } },
+		{ cues: ["in my name"], slots: { ...SIGNATURE_SLOTS, action: "put this in my name" } },
 		{ cues: ["guarantor"], slots: { ...SIGNATURE_SLOTS, action: "be your guarantor" } },
 		{ cues: ["invest(?:ing)?"], slots: { ...CONTRIBUTION_SLOTS, action: "put money into this" } },
 		{
@@ -23,19 +27,27 @@ export const DECLINE_LOAN: CatalogEntry = {
 		},
 		{
 			cues: [
-				"(?:pay|cover)(?:ing)?(?: for| off)? (?:her|his|their|your) (rent|(?:phone )?bills?|debts?|mortgage|tuition|car payments?|share|ticket|flights?)",
+				"(?:pay|cover)(?:ing)?(?: for| off)? (?:her|his|their|your) (rent|(?:phone )?bills?|debts?|mortgage|tuition|car payments?|share|half|ticket|flights?)",
 			],
 			slots: { action: "cover your {capture}" },
 		},
 		{
 			cues: ["pay(?:ing)? for|foot(?:ing)? the bill|pick(?:ing)? up the (?:tab|bill|check)"],
-			exclusions: ["borrow\\w*|lend\\w*|loan|pay(?:ing)? for my"],
+			exclusions: [...LOAN_CUES, "pay(?:ing)? for my"],
 			slots: { action: "cover the cost", empathy: "things are expensive" },
 		},
 		{
-			cues: ["borrow(?:ing)?|lend(?:ing)?|loan(?:ing)? (?:her|him|them|you)|(?:a|another) loan"],
+			cues: LOAN_CUES,
 			isFallback: true,
 			slots: { action: "lend you money", wish: "things ease up soon" },
+		},
+		{
+			cues: [
+				"(?:for|wants?|more|(?:giv|send)\\w+ \\w+) (?:money|cash)|(?:an|your|her|his|their) atm",
+			],
+			exclusions: LOAN_CUES,
+			isFallback: true,
+			slots: { action: "give you money" },
 		},
 	],
 	templates: {

@@ -4,6 +4,10 @@ export const LIMIT_MESSAGE_FREQUENCY: CatalogEntry = {
 	slots: { request: "get in touch less often", contact: "this much contact", respond: "respond" },
 	situations: [
 		{
+			cues: ["email(?:s|ed|ing)?"],
+			slots: { request: "email me less often", contact: "this many emails", respond: "reply" },
+		},
+		{
 			cues: ["voice (notes|memos|messages)"],
 			slots: {
 				request: "send fewer voice {capture}",

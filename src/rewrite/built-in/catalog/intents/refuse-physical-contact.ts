@@ -4,7 +4,7 @@ export const REFUSE_PHYSICAL_CONTACT: CatalogEntry = {
 	slots: { action: "touch me", behavior: "touching me", contact: "being touched" },
 	situations: [
 		{
-			cues: ["sex|sleep with|intimacy|intimate|in the mood|nudes"],
+			cues: ["sex|sleep with|intimacy|intimate|in the mood|nudes|further than \\w+"],
 			slots: {
 				action: { personal: "pressure me to be intimate", work: "push for anything physical" },
 				behavior: {
@@ -22,6 +22,14 @@ export const REFUSE_PHYSICAL_CONTACT: CatalogEntry = {
 				action: "touch my {capture}",
 				behavior: "touching my {capture}",
 				contact: "having my {capture} touched",
+			},
+		},
+		{
+			cues: ["(?:hug|kiss|touch|tickl|grab)\\w* (?:my|our|the) (baby|son|daughter|kids|toddler)"],
+			slots: {
+				action: "touch my {capture} without asking",
+				behavior: "touching my {capture} without asking",
+				contact: "having my {capture} touched without asking",
 			},
 		},
 		{

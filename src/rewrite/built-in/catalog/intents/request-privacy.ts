@@ -7,7 +7,7 @@ const POSTING_VERBS = "(?:post(?:s|ed|ing)?|upload(?:s|ed|ing)?)";
 export const REQUEST_PRIVACY: CatalogEntry = {
 	slots: {
 		request: "respect my privacy",
-		prohibition: "look into or share anything private of mine",
+		prohibition: "take my privacy lightly",
 	},
 	excludedContexts: ["i(?: \\w+)? CUE"],
 	situations: [
@@ -77,7 +77,7 @@ export const REQUEST_PRIVACY: CatalogEntry = {
 			"I know it may not have seemed like a big deal. It is to me, so please don’t {prohibition}. I’d be really grateful.",
 			{
 				personal:
-					"I appreciate that you take an interest in my life. Some things I need to keep for myself, so please {request}. It would help me feel much more at ease with you.",
+					"I understand it may have come from a good place. Some things I need to keep for myself, so please {request}. It would help me feel much more at ease with you.",
 				work: "I appreciate that it was probably well meant. Some things I need to keep for myself, so please {request}. It would help me feel much more at ease with you.",
 			},
 			"This is awkward to bring up, and I’m not trying to make you feel bad. I’m asking you not to {prohibition}. Trust between us matters a lot to me.",

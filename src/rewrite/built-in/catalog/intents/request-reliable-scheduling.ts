@@ -14,7 +14,7 @@ export const REQUEST_RELIABLE_SCHEDULING: CatalogEntry = {
 			],
 			slots: {
 				request: "be on time when we meet",
-				need: "us to start at the time we agree on",
+				need: "our plans to start on time",
 				empathy: "time can get away from anyone",
 			},
 		},

@@ -7,6 +7,15 @@ const AMOUNT = `([$£€]${NUMBER}|${NUMBER} (?:dollars|bucks|pounds|quid|euros)
 const DEBT_VERBS =
 	"owes? me|owed me|lent|loaned|borrowed|spotted|fronted|(?:pay|paid|paying)(?: me)? back|(?:want|need|wheres|where is|me) my";
 
+const MONEY_CUES = [
+	"money|cash|savings|deposit|pay|pays|paid|paying|unpaid|repay|settle up|loan|venmo\\w*|owes?",
+	"dollars|bucks|quid|grand|(?<=[$£€])\\d+k?",
+];
+const LOAN_CUES = [
+	"(?:pay|pays|paying|paid) (?:me|it) back|my (?:own )?(?:money|cash)",
+	"(?:lent|loaned|borrowed|fronted|spotted)(?: \\w+){0,2} (?:money|cash|rent|savings|hundred|grand|[$£€]?\\d+k?)",
+];
+
 export const REQUEST_REPAYMENT: CatalogEntry = {
 	slots: { action: "return what you owe me", outcome: "to get back what I’m owed" },
 	situations: [
@@ -17,6 +26,7 @@ export const REQUEST_REPAYMENT: CatalogEntry = {
 		{
 			cues: [
 				`(?:${DEBT_VERBS})(?: (?!a\\b|an\\b|about|over|like|almost|nearly|around|least)[a-z]+){0,3} ${AMOUNT}`,
+				"owes? me (\\d{2,5})(?= (?:and|for|from|since)\\b|[.!]? ?$|[.!] )",
 			],
 			// A second amount or a partial payment makes the balance uncertain.
 			exclusions: [
@@ -31,13 +41,26 @@ export const REQUEST_REPAYMENT: CatalogEntry = {
 				`(?:borrowed|lent|loaned|has|have|had|got|took|kept|return\\w*|back|wheres|where is)${createGapPattern(2)} my ${BELONGING}`,
 				`my ${BELONGING} back`,
 			],
-			exclusions: ["money|owes?|pay|paid|broke|lost|crashed|ruined|sold"],
+			exclusions: [
+				"money|owes?|pay|paid|broke|lost|crashed|ruined|sold",
+				`${BELONGING},? (?:and )?my ${BELONGING}`,
+			],
 			slots: { action: "return my {capture}", outcome: "my {capture} back" },
 		},
 		{
-			cues: [
-				"money|cash|pay|pays|paid|paying|repay|venmo\\w*|owes?|dollars|bucks|quid|grand|(?<=[$£€])\\d+k?",
-			],
+			cues: ["(?:borrowed|still has|return\\w*) my \\w+"],
+			exclusions: MONEY_CUES,
+			isFallback: true,
+			slots: { action: "return what you borrowed", outcome: "to get back what you borrowed" },
+		},
+		{
+			cues: LOAN_CUES,
+			isFallback: true,
+			slots: { action: "pay me back", outcome: "my money back" },
+		},
+		{
+			cues: MONEY_CUES,
+			exclusions: LOAN_CUES,
 			isFallback: true,
 			slots: { action: "pay me what I’m owed", outcome: "the money I’m owed" },
 		},

@@ -9,7 +9,7 @@ export const REQUEST_TIME_ALONE: CatalogEntry = {
 			"Please give me some time alone.",
 			"I’m going to keep to myself for a bit.",
 			"I need a little quiet time. Please let me have it.",
-			"I’m taking a breather. Please let me come to you.",
+			"I’m taking a breather. Please don’t press me.",
 		],
 		neutral: [
 			"I wanted to let you know that I’m taking a bit of time on my own. It isn’t permanent. Thanks for understanding.",

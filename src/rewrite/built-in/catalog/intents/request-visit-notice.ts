@@ -9,17 +9,17 @@ export const REQUEST_VISIT_NOTICE: CatalogEntry = {
 	situations: [
 		{
 			cues: [
-				"(?:lets?|letting) (?:her|him|them|your)sel(?:f|ves) in(?:to)?|(?:uses?|used|using) (?:her|his|their|your|the)(?: \\w+)? key|enter(?:s|ed|ing)?",
+				"(?:lets?|letting) (?:her|him|them|your)sel(?:f|ves) in(?:to)?|(?:uses?|used|using) (?:her|his|their|your|the)(?: \\w+)? key|enter(?:s|ed|ing)?(?: in)? (?:my|our)",
 			],
 			slots: {
-				request: "ask me before you let yourself in",
+				request: "check with me before you let yourself in",
 				prohibition: "let yourself in without asking",
 				problem: "unannounced visits",
 			},
 		},
 		{
 			cues: [
-				"(?:without|never|doesnt|dont|wont|not|to|no)(?: even)? knock(?:s|ing)?|(?:barg|walk|burst|com)\\w+ in(?:to)? my (?:room|bedroom|office)",
+				"(?:without|never|doesnt|dont|wont|not|to|no)(?: even)? knock(?:s|ing)?|^knock|(?:barg|walk|burst|com)\\w+ in(?:to)? my (?:room|bedroom|office)",
 			],
 			isFallback: true,
 			slots: {

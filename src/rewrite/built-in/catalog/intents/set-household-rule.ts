@@ -8,39 +8,40 @@ const FOODS = "food|leftovers|groceries|snacks|lunch|milk|coffee|yogh?urts?|eggs
 export const SET_HOUSEHOLD_RULE: CatalogEntry = {
 	slots: {
 		request: "be more considerate of my space and my things",
-		rule: "check with me on anything that affects my space or my things",
+		rule: "take more care with shared space and with what’s mine",
 	},
 	situations: [
 		{
 			cues: [
-				`(?:${TAKING_VERBS}|drinks?|drinking|drank|finished)(?: all| all of)? my(?: \\w+)? (?:${FOODS})`,
-				"(?:eats?|eating|ate|eaten)(?: all| all of)? my",
+				`(?:${TAKING_VERBS}|drinks?|drinking|drank|finish\\w*)(?: all| all of)? my(?: \\w+)? (?:${FOODS})`,
+				"(?<!(?:dog|puppy|cat) )(?:eats?|eating|ate)(?: up)?(?: all| all of)? my",
 			],
 			slots: {
-				request: "ask before you have any of my food or drinks",
+				request: "check with me before you have any of my food or drinks",
 				rule: "leave my food and drinks for me",
 			},
 		},
 		{
 			cues: [
 				"(?:park|block)\\w*(?: \\w+){0,3} (?:my|our) (driveway|(?:parking )?(?:spot|space)|garage)",
-				`${TAKING_VERBS} my (parking (?:spot|space))`,
+				"my (parking (?:spot|space))",
 			],
-			slots: { request: "keep my {capture} clear", rule: "park away from my {capture}" },
+			slots: { request: "keep my {capture} clear", rule: "leave my {capture} free for me" },
 		},
 		{
 			cues: [`${TAKING_VERBS} my ${BELONGING}(?!,| and my)`],
 			slots: {
-				request: "ask before you borrow my {capture}",
+				request: "get my okay before you borrow my {capture}",
 				rule: "check with me before using my {capture}",
 			},
 		},
 		{
 			cues: [
-				`${TAKING_VERBS}(?: all| up)? my(?: \\w+)? (?:stuff|things|shit|shampoo|makeup|skincare|towels?|razor|mug|clothes|stapler)`,
+				`${TAKING_VERBS}(?: all| up)? my(?: \\w+)? (?:stuff|things|shit|shampoo|makeup|skincare|towels?|razor|mug|stapler)`,
+				"leave my (?:stuff|things|shit) alone|(?:hands off|touch\\w*) my",
 			],
 			slots: {
-				request: "ask before you use my things",
+				request: "get my okay before you use my things",
 				rule: "check with me before borrowing anything of mine",
 			},
 		},
@@ -50,7 +51,9 @@ export const SET_HOUSEHOLD_RULE: CatalogEntry = {
 			slots: { request: "wash your dishes after you use them", rule: "keep on top of your dishes" },
 		},
 		{
-			cues: ["nois[ey]|loud(?:ly)?|blast\\w+|blaring|full volume|bass|stomping|bark(?:s|ing)"],
+			cues: [
+				"nois[ey]|loud(?:ly)?|blast\\w+(?: \\w+)? (?:music|tv)|blaring|full volume|bass|stomping|bark(?:s|ed|ing)",
+			],
 			slots: { request: "keep the noise down", rule: "keep things quieter" },
 		},
 		{
@@ -67,14 +70,22 @@ export const SET_HOUSEHOLD_RULE: CatalogEntry = {
 			},
 		},
 		{
+			cues: ["dogs?(?: \\w+){0,2} (?:poo|crap|shit)\\w*"],
+			slots: { request: "clean up after your dog", rule: "pick up after your dog" },
+		},
+		{
+			cues: ["chores?|housework|rota|lifts? a finger"],
+			slots: { request: "do your share of the chores", rule: "take on your part of the housework" },
+		},
+		{
 			cues: ["doors?(?: \\w+)? unlocked|lock the(?: front)? door"],
 			slots: { request: "lock the door behind you", rule: "make sure the door is locked" },
 		},
 		{
-			cues: ["(thermostat|heating)"],
+			cues: ["thermostat"],
 			slots: {
-				request: "check with me before changing the {capture}",
-				rule: "talk to me before you adjust the {capture}",
+				request: "check with me before changing the thermostat",
+				rule: "talk to me before you adjust the thermostat",
 			},
 		},
 		{

@@ -5,7 +5,7 @@ const REMARK = `(?:comment|remark|jok|dig|jab|crack|mock|teas|critici[sz]|insult
 
 export const STOP_HURTFUL_COMMENTS: CatalogEntry = {
 	slots: { behavior: "talking to me that way", remarks: "those comments" },
-	excludedContexts: ["i(?: \\w+)?(?: to)? CUE"],
+	excludedContexts: ["(?:i|im)(?: \\w+)?(?: to)? CUE(?! at\\b)", "(?:want to|could|feel like) CUE"],
 	situations: [
 		{
 			cues: [

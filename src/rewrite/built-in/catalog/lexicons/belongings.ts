@@ -7,8 +7,8 @@ const BELONGINGS = [
 	"handbag|backpack|bag|suitcase|luggage|necklace|earrings|bracelet|jewell?e?ry|sunglasses",
 	"textbooks?|books?|notes|records|board games?|guitar|keyboard|amp|sewing machine|vacuum",
 	"tent|sleeping bag|camping gear|cooler|kayak|skis|snowboard|golf clubs|stroller|pram|crib",
-	"blender|mixer|air fryer|slow cooker|casserole dish|hair ?dryer|straighteners?|spare key|keys?",
+	"blender|mixer|air fryer|slow cooker|tupperware|casserole dish|hair ?dryer|straighteners?|spare key|keys?",
 ].join("|");
 
 /** Captures a thing that people lend, unless it modifies another noun, as in "car payment". */
-export const BELONGING = `(?:(?:new|good|best|old|favou?rite|expensive|nice|damn|fucking|bloody) )?(${BELONGINGS})(?! (?:payment|insurance|loan|repair|money|fund|bill|password)s?)`;
+export const BELONGING = `(?:(?:new|good|best|old|favou?rite|expensive|nice) )?(${BELONGINGS})(?! (?:payment|insurance|loan|repair|money|fund|bill|password)s?)`;

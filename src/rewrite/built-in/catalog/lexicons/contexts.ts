@@ -1,6 +1,7 @@
 import type { Patterns } from "../catalog-entry";
 
-const CLAUSE_STARTS = "but|because|when|while|so|after|since|though|until|unless|and (?:i|then)";
+const CLAUSE_STARTS =
+	"but|because|when|while|so|after|since|though|until|unless|now|and (?:i|then)";
 
 /** Returns a pattern for up to maxWordCount words, each after a space, within one clause. */
 export function createGapPattern(maxWordCount: number): string {
@@ -15,12 +16,13 @@ const REQUEST_VERBS = [
 ].join("|");
 const REFUSALS = [
 	"(?:im|i am) not|i (?:really |just )?(?:wont|will not|cant|cannot|refuse to)",
-	"(?:dont|do not) want to|(?:sick|tired) of|(?:im|i am|so) done|no way|no more|^ ?not",
+	"(?:dont|do not) want to|(?:sick|tired) of|(?:im|i am|so) done|no way|no more|(?<=^ ?|, )not|(?:someone|somebody) else (?:to|can)",
 ].join("|");
 
 /** The cue is what the other person asks for, or what the user refuses. */
 export const REQUEST_CONTEXTS: Patterns = [
 	`(?<!\\bi )(?:${REQUEST_VERBS})${createGapPattern(6)} CUE`,
+	"^ ?CUE",
 	`(?:${REFUSALS})${createGapPattern(4)} CUE`,
 ];
 
@@ -28,4 +30,21 @@ export const PAST_CONTEXTS: Patterns = [
 	`CUE${createGapPattern(3)} (?:last (?!minute|second)\\w+|yesterday|ago)`,
 	`(?:last (?:year|month|week|weekend|time)|already),?${createGapPattern(2)} CUE`,
 	`last (?:year|month|time),?${createGapPattern(7)} CUE`,
+];
+
+/** The cue is a habit or something that the user wants changed. */
+export const COMPLAINT_CONTEXTS: Patterns = [
+	`(?:keeps?|always|constantly|stop|quit|please|needs?|wants?|never|sick of|tired of|every \\w+|has|hes|shes|youre|youve)${createGapPattern(5)} CUE`,
+	`CUE${createGapPattern(5)} (?:every|again|all (?:day|night|the time)|constantly|without)`,
+	"(?:^ ?(?:i|you|he|she|they|person)|is|are) CUE",
+];
+
+/** The user says that the cue is not what the vent is about. */
+export const NEGATED_CONTEXTS: Patterns = [
+	"(?:i (?:dont|do not|wouldnt) mind|i dont care about|never mind)(?: \\w+){0,3} CUE",
+	"(?:im|i am|id be) (?:fine|ok|okay|happy|glad) (?:with|to)(?: \\w+){0,3} CUE",
+	"(?:its not|it is not|it isnt|this isnt|not about)(?: even| about| the| a| an){0,3} CUE",
+	"CUE (?:is|are|would be) (?:fine|ok|okay|one thing|not the (?:problem|issue))",
+	"CUE (?:isnt|arent) the (?:problem|issue)",
+	"(?:not|isnt|didnt|never) (?:even )?(?:asking|ask|asked) (?:me to|for)(?: \\w+)? CUE",
 ];

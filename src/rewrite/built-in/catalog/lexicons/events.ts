@@ -24,7 +24,7 @@ function createOccasion(cues: Patterns, wish: string, name = "{capture}"): Situa
 	return { cues, slots: { atEvent: `there for ${name}`, toEvent: `for ${name}`, wish } };
 }
 
-const EVENTS: readonly Situation[] = [
+export const EVENTS: readonly Situation[] = [
 	FUNERAL,
 	{
 		cues: [`(?:(?:${OCCASIONS}) )?((?:camping |ski |road |fishing )?trip|cruise|vacation|hike)`],
@@ -54,20 +54,23 @@ const EVENTS: readonly Situation[] = [
 		["(conference|retreat|offsite|away day|fundraiser|gala|recital|workshop|meeting)"],
 		"it goes well",
 	),
-	createEvent(
+	createOccasion(
 		["((?:game|movie|quiz|trivia|poker) night|happy hour|karaoke|book club)"],
 		"it’s a fun one",
 	),
-	createEvent(["(?<=to )(church)(?! (?:group|picnic|retreat|event))"], "it goes well"),
+	createEvent(["(?<=to )(church)(?! (?:group|picnic|retreat|event))"], "it goes well", "church"),
 	createOccasion(
 		[`(${HOLIDAYS}|the holidays)(?: dinner| lunch| brunch| day)?`],
 		"you have a lovely time",
 	),
 	createOccasion(["new years(?: eve)?|nye"], "you have a great night", "New Year’s"),
-	createOccasion(["birthday"], "it’s a lovely day", "the birthday"),
-	createOccasion(["(dinner|lunch|brunch|breakfast|drinks|coffee)"], "all’s well with you"),
+	createEvent(["birthday"], "it’s a lovely day", "the birthday celebration"),
+	createOccasion(["(dinner|lunch|brunch|breakfast|drinks|coffee)"], "you have a lovely week"),
 	{
-		cues: ["come(?: over| out| round| along)?|go(?:ing)? out|hang out|meet up|catch up|plans"],
+		cues: [
+			"com(?:e|ing)(?: over| out| round| along)?|go(?:ing)?(?: out)?(?! to)|hang out|meet up|catch up",
+			"plans|yes to|cancel|bail",
+		],
 		isFallback: true,
 	},
 ];
@@ -76,6 +79,7 @@ const EVENTS: readonly Situation[] = [
 export const EVENT_LEXICON: Omit<CatalogEntry, "templates"> = {
 	slots: { atEvent: "there", toEvent: "", wish: "you have a good time" },
 	situations: EVENTS,
+	isShortVentExempt: true,
 	requiredContexts: [
 		`(?:${ATTENDANCE_VERBS})${createGapPattern(7)} CUE`,
 		`(?:having|throwing|hosting|planning|planned|organi[sz]\\w+|booked)${createGapPattern(3)} CUE`,
@@ -85,13 +89,15 @@ export const EVENT_LEXICON: Omit<CatalogEntry, "templates"> = {
 		...PAST_CONTEXTS,
 		// "My 30th birthday" is the user's own event; "my sisters wedding" has a possessive.
 		"(?:my|our)(?: \\w*[^s\\W]| sons| daughters| kids| childs)? CUE",
-		"(?:i (?:already )?have|ive got|(?:im|i am) (?:having|throwing|hosting|at|on))(?: an?)? CUE",
+		"(?:i (?:already )?have|ive got|(?:im|i am) (?:having|throwing|hosting|at|on)|ill be (?:at|on))(?: an?(?: \\w+)?)? CUE",
 		"(?:im|i am|were|we are) (?:already )?going (?:to|on|for)(?: \\w+){0,2} CUE",
-		"(?:after|before|during|instead of|because of|since|last|miss|from|as)(?: \\w+){0,2} CUE",
+		"(?:after|before|during|instead of|because of|since|last|miss\\w*|ruined|skipped|forgot|from|as)(?: \\w+){0,2} CUE",
+		"(?:yes|agreed|said|promised|(?:told|asked|invited) \\w+) (?:at|over)(?: \\w+)? CUE",
 		"(?:day|night|morning|week|weekend) of(?: \\w+){0,2} CUE",
 		"(?:went|came|was|were|been|didnt \\w+(?: me)?) (?:to|at|on|for)(?: \\w+){0,2} CUE",
 		"(?:make|making|cook|cooking|bring|buy|pay for)(?: \\w+)? CUE",
-		"CUE (?:was|dress|planning|gifts?|presents?|photos|shopping|venue|market|cake|shop|break)",
+		"(?:then|afterwards)(?: \\w+){0,3} CUE|CUE (?:afterwards|after)",
+		"CUE (?:was|days|dress|planning|gifts?|presents?|photos|shopping|venue|market|cake|shop|break)",
 		"CUE (?:to (?:come|go|be|attend)|so (?:i|we) can)",
 	],
 };

@@ -13,7 +13,9 @@ export const LENDING_SITUATIONS: readonly Situation[] = [
 		slots: { ...LENDING_SLOTS, action: "lend you my {capture}" },
 	},
 	{
-		cues: ["borrow(?:ing)? (?:my|our) (?!money|savings|cash|last|rent|hard)[a-z]+"],
+		cues: [
+			"(?:borrow(?:ing)?|lend(?:ing)? (?:her|him|them|you|out)) (?:my|our) (?!money|savings|cash|last|rent|hard)[a-z]+",
+		],
 		slots: { ...LENDING_SLOTS, action: "lend that out" },
 	},
 ];

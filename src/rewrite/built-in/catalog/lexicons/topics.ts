@@ -1,14 +1,15 @@
 import type { Patterns, Situation } from "../catalog-entry";
 
 function createTopic(topic: string, ...cues: Patterns): Situation {
-	return { cues, slots: { topic } };
+	return { cues, slots: { topic, subject: `the subject of ${topic}` } };
 }
 
 /** Each topic is a noun phrase that can follow "talk about" and "advice on". */
 export const TOPICS: readonly Situation[] = [
 	createTopic(
 		"having kids",
-		"(?:have|having|want|wanting) (?:a baby|babies|kids|children)|start(?:ing)? a family",
+		"(?<!(?:dont|doesnt|even|\\bi|\\bwe|they|shes|hes|is) )(?:have|having|want|wanting) (?:a baby|babies|kids|children)",
+		"(?:i|we) dont want (?:kids|children)|start(?:ing)? a family",
 		"(?:wants?|for|about|getting|give \\w+|giving \\w+) grand(?:kids|children|babies)",
 		"get(?:ting)? pregnant|biological clock|child ?free",
 	),
