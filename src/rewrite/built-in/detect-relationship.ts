@@ -5,9 +5,9 @@ import { findMatches, hasMatch, normalizeVent } from "./match-patterns";
 const WORK_ROLES = [
 	"boss(?:es)?|(?<!property |building |bank )managers?|supervisors?|team lead(?:er)?|shift lead",
 	"co ?workers?|colleagues?|work ?mates?|work (?:friend|wife|husband)|business partner",
-	"clients?|customers?|employers?|employees?|interns?|direct report|co ?founder|recruiter",
+	"clients?|customer|office ?mate|employers?|employees?|interns?|direct report|co ?founder|recruiter",
 	"director|foreman|ceo|cto|cfo|vp|hr|head of department|department head|head chef|charge nurse",
-	"(?:guy|girl|woman|man|lady|bloke|dude|someone|friend|people) (?:at|from) (?:work|the office)",
+	"(?:guy|girl|woman|man|lady|bloke|dude|someone|friend|people) (?:(?:at|from) (?:work|(?:the|my) office)|on my team)",
 ];
 const PERSONAL_ROLES = [
 	"m[oua]ms?|m[ou]mmy|mothers?|dads?|fathers?|parents?|step(?:m[ou]m|mother|dad|father)",
@@ -21,6 +21,7 @@ const WORK_LABELS = ["work|office|job|accounting|accounts|sales|marketing|payrol
 /** Evidence for a vent that names no role. "At work" alone is not evidence: anyone can call there. */
 const WORK_ACTIVITIES = [
 	"on slack|slack(?:s|ed|ing)? me|(?:slack|teams) (?:messages?|calls?|pings?|channel)|on teams",
+	"at my desk|open plan|the whole office|cubicle|break ?room|office (?:fridge|kitchen|printer)",
 	"overtime|pto|annual leave|off the clock|job description|performance review|timesheets?",
 	"(?:cover|covering|swap|take|pick up)(?: \\w+){1,3} shifts?|deliverables?|my workload",
 	"(?:team|staff) meetings?|in (?:the |a |every )?(?:meetings?|standup)|credit for my",
@@ -28,11 +29,13 @@ const WORK_ACTIVITIES = [
 ];
 /** Marks a role as a third party: "in front of my boss", "told my mum". */
 const THIRD_PARTY_PREFIX =
-	/\b(?:of|with|to|about|for|at|told|tell|tells|telling|called|not|like) (?:my|our|a|the) $|\b(?:your|his|her|their) $/;
+	/\b(?:of|with|to|about|for|at|told|tell|tells|telling|called|not|like) (?:(?:my|our|a|the) )?$|\b(?:your|his|her|their|old|former) $/;
+const MAX_PREFIX_LENGTH = 20;
 
 function findRecipientRelationship(text: string): Relationship | null {
 	const recipient = findMatches(text, ROLES).find(
-		({ index }) => !THIRD_PARTY_PREFIX.test(text.slice(0, index)),
+		({ index }) =>
+			!THIRD_PARTY_PREFIX.test(text.slice(Math.max(0, index - MAX_PREFIX_LENGTH), index)),
 	);
 	if (!recipient) return null;
 	return hasMatch(recipient[0], WORK_ROLES) ? "work" : "personal";

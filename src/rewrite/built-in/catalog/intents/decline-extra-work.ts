@@ -24,6 +24,12 @@ export const DECLINE_EXTRA_WORK: CatalogEntry = {
 			slots: { action: "take extra shifts", empathy: "finding cover is a headache" },
 		},
 		{ cues: ["(?:work|working|do|pull) (?:a|another) double"], slots: { action: "work a double" } },
+		{ cues: ["stay(?:ing)? late"], slots: { action: "stay late" } },
+		{
+			cues: ["cover(?:ing)? for (?:her|him|them|you|person)"],
+			isFallback: true,
+			slots: { action: "fill in" },
+		},
 		{ cues: ["overtime|(?:extra|more) hours"], slots: { action: "work extra hours" } },
 		{
 			cues: [
@@ -33,7 +39,7 @@ export const DECLINE_EXTRA_WORK: CatalogEntry = {
 		},
 		{
 			cues: [
-				"(?:do|doing|write|writing|finish|finishing|make|take over|take on|lead) (?:her|his|their|your|the) (reports?|presentation|slides|project|paperwork|spreadsheet|inventory|audit)",
+				"(?:do|doing|write|writing|finish|finishing|make|take over|take on|lead) (?:her|his|their|your|the)(?: own)? (reports?|presentation|slides|project|paperwork|spreadsheet|inventory|audit)",
 			],
 			slots: { action: "take on the {capture}" },
 		},

@@ -17,7 +17,7 @@ export const LIMIT_MESSAGE_FREQUENCY: CatalogEntry = {
 		},
 		{
 			cues: [
-				"call(?:s|ed|ing)?(?! me (?:a |an )?(?:rude|selfish|bad|names))|rings?|ringing|rang|phones|phoning|facetim\\w+|voicemails?",
+				"call(?:s|ed|ing)?(?! my | me (?:a |an )?(?:rude|selfish|bad|names))|rings?|ringing|rang|phones|phoning|facetim\\w+|voicemails?",
 			],
 			slots: { request: "call less often", contact: "this many calls", respond: "answer" },
 		},

@@ -11,4 +11,4 @@ const BELONGINGS = [
 ].join("|");
 
 /** Captures a thing that people lend, unless it modifies another noun, as in "car payment". */
-export const BELONGING = `(?:(?:new|good|best|old|favou?rite|expensive|nice) )?(${BELONGINGS})(?! (?:payment|insurance|loan|repair|money|fund|bill|password)s?)`;
+export const BELONGING = `(?:(?:brand new|new|good|best|old|favou?rite|expensive|nice) )?(${BELONGINGS})(?! (?:payment|insurance|loan|repair|money|fund|bill|password)s?)`;

@@ -22,7 +22,7 @@ const REFUSALS = [
 /** The cue is what the other person asks for, or what the user refuses. */
 export const REQUEST_CONTEXTS: Patterns = [
 	`(?<!\\bi )(?:${REQUEST_VERBS})${createGapPattern(6)} CUE`,
-	"^ ?CUE",
+	"^ ?(?:(?:a|an|another|the|more|\\d+ ?[ap]m) )?CUE|you cant CUE",
 	`(?:${REFUSALS})${createGapPattern(4)} CUE`,
 ];
 

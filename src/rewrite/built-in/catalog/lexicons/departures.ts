@@ -56,7 +56,7 @@ export const END_OF_VISIT_TEMPLATES: TemplateSet = {
 		"I know it’s no fun being the one who’s asked to go. I do need to wrap up now. I appreciate you making the time, and I hope you get home safe.",
 		"I can tell you’re happy to keep going, and I hate to cut it short. I need my place to myself now. Thanks so much for understanding.",
 		"It was kind of you to come over. I’m ready to wind down, so it’s time to head home. Please don’t take it to heart.",
-		"I never know how to say this without sounding rude, so I’ll just be honest. I need you to head out now. Thank you for the company.",
+		"This is awkward to say, and I hope it doesn’t come across as rude. I need you to head out now. Thank you for the company.",
 		"It’s easy to lose track of time, and I don’t want you to feel unwelcome. I just need to finish up for the day. Have a safe trip back.",
 		"I know you might have liked to stay longer. It’s time for me to say goodbye and get some rest. I’m grateful you came by.",
 	],

@@ -65,7 +65,11 @@ export const EVENTS: readonly Situation[] = [
 	),
 	createOccasion(["new years(?: eve)?|nye"], "you have a great night", "New Year’s"),
 	createEvent(["birthday"], "it’s a lovely day", "the birthday celebration"),
-	createOccasion(["(dinner|lunch|brunch|breakfast|drinks|coffee)"], "you have a lovely week"),
+	{
+		...createOccasion(["(dinner|lunch|brunch|breakfast|drinks|coffee)"], "you have a lovely week"),
+		// The meal is probably one part of a larger event.
+		exclusions: ["cruise|trip|wedding|retreat|conference|a(?: \\w+)? weekend"],
+	},
 	{
 		cues: [
 			"com(?:e|ing)(?: over| out| round| along)?|go(?:ing)?(?: out)?(?! to)|hang out|meet up|catch up",

@@ -70,7 +70,7 @@ export const FAVORS: readonly Situation[] = [
 		slots: { action: "photograph the {capture}", empathy: "there’s a lot to organize" },
 	},
 	{
-		cues: ["(?:bake|baking|make|making)(?: \\w+){1,3} (cake|cupcakes|costumes?)"],
+		cues: ["(?:bake|baking|make|making|free)(?: \\w+){0,3} (cake|cupcakes|costumes?)"],
 		slots: { action: "make the {capture}", empathy: "you want it to be special" },
 	},
 	{
@@ -86,6 +86,18 @@ export const FAVORS: readonly Situation[] = [
 		slots: { action: "help with the cleaning" },
 	},
 	{ cues: [`mow(?:ing)? ${THEIR} (?:lawn|grass|yard)`], slots: { action: "mow your lawn" } },
+	{
+		cues: [`(?:assembl\\w+|build|put together) ${THEIR} (furniture|wardrobe|bed|shelves)`],
+		slots: { action: "put your {capture} together" },
+	},
+	{
+		cues: [`(?:run|running|do|doing)(?: ${THEIR})? errands`],
+		slots: { action: "run errands for you" },
+	},
+	{
+		cues: [`(?:do|doing) ${THEIR} (shopping|laundry|ironing|gardening|yard work)`],
+		slots: { action: "do your {capture}" },
+	},
 	{ cues: [`water(?:ing)? ${THEIR} plants`], slots: { action: "water your plants" } },
 	{
 		cues: [`(?:do|doing|cut) ${THEIR} (hair and makeup|hair|makeup|nails)`],

@@ -26,7 +26,10 @@ export const TOPICS: readonly Situation[] = [
 	),
 	createTopic("the breakup", "(?:my|our|the) break ?up|we (?:broke|split) up"),
 	createTopic("my ex", "(?<=(?:about|up|mentions|mentioning|with) )my ex"),
-	createTopic("my {capture}", "my (marriage|relationship|sexuality|body|hair|tattoos?|grades|age)"),
+	createTopic(
+		"my {capture}",
+		"my (marriage|relationship|sexuality|(?<=(?:about|on|with) my )body|hair|tattoos?|grades|age)",
+	),
 	createTopic("my weight", "my weight|(?:lose|losing|lost|gained|gaining|put on) (?:some )?weight"),
 	createTopic(
 		"what I eat",
@@ -39,7 +42,7 @@ export const TOPICS: readonly Situation[] = [
 	),
 	createTopic(
 		"parenting",
-		"parenting|how (?:i|we|to) (?:parent|raise)|rais(?:e|ing) (?:my|our)|sleep train\\w*",
+		"parenting|how (?:i|we|to) (?:parent|raise)|rais(?:e|ing) (?:my|our) (?:own )?(?:kids?|child\\w*|sons?|daughters?)|sleep train\\w*",
 		"breast ?feed\\w*|screen time|potty train\\w*|(?:feed|discipline) (?:my|our|the) (?:own )?(?:baby|kids?|son|daughter)",
 	),
 	createTopic(

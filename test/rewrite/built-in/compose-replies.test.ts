@@ -1,0 +1,125 @@
+import { INTENTS } from "@/src/domain/intent";
+import { MAX_REPLY_LENGTH, TIERS } from "@/src/domain/tier";
+import { CATALOG } from "@/src/rewrite/built-in/catalog/catalog";
+import { composeReplies } from "@/src/rewrite/built-in/compose-replies";
+
+const VARIANT_COUNT = 7;
+const RELATIONSHIPS = ["personal", "work"];
+const CLOSED_INTENTS = ["end_contact", "refuse_physical_contact", "decline_romantic_interest"];
+const LONGEST_CAPTURE = "maid of honor";
+const LONGEST_DAY = "next Wednesday afternoon";
+
+function listDetails(intent) {
+	const situationDetails = (CATALOG[intent].situations ?? []).flatMap((situation) =>
+		[null, LONGEST_DAY].map((day) => ({ situation, capture: LONGEST_CAPTURE, day })),
+	);
+	return [null, ...situationDetails];
+}
+
+function composeVariants(request) {
+	const replySets = Array.from({ length: VARIANT_COUNT }, (_, variantIndex) =>
+		composeReplies({ ...request, variantIndex }),
+	);
+	return TIERS.map((tier) => ({ ...request, tier, texts: replySets.map((set) => set[tier]) }));
+}
+
+const variantGroups = INTENTS.flatMap((intent) =>
+	listDetails(intent).flatMap((details) =>
+		RELATIONSHIPS.flatMap((relationship) => composeVariants({ intent, relationship, details })),
+	),
+);
+
+function listReplies(filter = {}) {
+	const groups = variantGroups.filter((group) =>
+		Object.entries(filter).every(([key, value]) => group[key] === value),
+	);
+	return [...new Set(groups.flatMap(({ texts }) => texts))];
+}
+
+function findReplies(pattern, filter) {
+	return listReplies(filter).filter((text) => pattern.test(text));
+}
+
+describe("every reply in the catalog", () => {
+	test("differs from the other six variants of its tier", () => {
+		expect(variantGroups.filter(({ texts }) => new Set(texts).size < VARIANT_COUNT)).toEqual([]);
+	});
+
+	test.each([
+		["cold", 20],
+		["neutral", 45],
+		["warm", 70],
+	])("in the %s tier has at most %d words", (tier, maxWordCount) => {
+		expect(listReplies({ tier }).filter((text) => text.split(" ").length > maxWordCount)).toEqual(
+			[],
+		);
+	});
+
+	test("fits the reply length limit", () => {
+		expect(listReplies().filter((text) => text.length > MAX_REPLY_LENGTH)).toEqual([]);
+	});
+
+	test.each([
+		["slot reference or placeholder", /[{}[\]]/],
+		["straight apostrophe", /'/],
+		["stray space", /^ | $| [ .,?]/],
+		["lowercase sentence start", /(?:^|[.?] )[a-z]/],
+		["unterminated sentence", /[^.?]$/],
+		["doubled word", /\b(\w+) \1\b(?!’)/i],
+		["greeting", /^(?:hi|hey|hello|dear)\b/i],
+		[
+			"jargon",
+			/capacity|hold(?:ing)? space|bandwidth|boundar|trigger|self-care|circle back|going forward|touch base|emotional labor/i,
+		],
+		["diagnosis", /toxic|narcissis|gaslight|manipulat|abusive|codependen/i],
+		["promise", /promise|rain check|make it up|another time|I(?:’ll| will) (?!decide)/i],
+		[
+			"invented excuse",
+			/I(?:’m| am) (?:busy|sick|ill|away|broke)|other plans already|prior commitment|can’t afford/i,
+		],
+		["declaration of love", /love you|miss you/i],
+	])("has no %s", (_description, pattern) => {
+		expect(findReplies(pattern)).toEqual([]);
+	});
+
+	test("names no date without details", () => {
+		const date = /(?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow|tonight|next week|\d/i;
+		expect(findReplies(date, { details: null })).toEqual([]);
+	});
+
+	test.each([
+		["reason", /\b(?:because|since|due to|so that)\b/i],
+		["apology", /sorry|apolog|unfortunately|afraid|regret/i],
+		["question", /\?/],
+	])("in the cold tier has no %s", (_description, pattern) => {
+		expect(findReplies(pattern, { tier: "cold" })).toEqual([]);
+	});
+
+	test("in the neutral tier assigns no blame", () => {
+		expect(findReplies(/you always|you never|your fault/i, { tier: "neutral" })).toEqual([]);
+	});
+
+	test("for work says nothing intimate", () => {
+		const intimacy = /care about you\b|you matter to me|intimate|our time together|seeing you/i;
+		expect(findReplies(intimacy, { relationship: "work" })).toEqual([]);
+	});
+
+	test("for a personal relationship assumes no shared work", () => {
+		const replies = INTENTS.filter((intent) => intent !== "decline_after_hours_work").flatMap(
+			(intent) =>
+				findReplies(/working with you|professional/i, { intent, relationship: "personal" }),
+		);
+		expect(replies).toEqual([]);
+	});
+
+	test.each(CLOSED_INTENTS)("in the warm tier of %s invites nothing", (intent) => {
+		const invitation =
+			/\?|friend|let’s|let me know|keep in touch|talk|someday|maybe|for now|right now|\byet\b/i;
+		expect(findReplies(invitation, { intent, tier: "warm" })).toEqual([]);
+	});
+});
+
+test("rejects a negative variantIndex", () => {
+	const request = { intent: "general", relationship: "personal", details: null, variantIndex: -1 };
+	expect(() => composeReplies(request)).toThrow(RangeError);
+});

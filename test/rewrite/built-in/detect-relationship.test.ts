@@ -1,0 +1,27 @@
+import { detectRelationship } from "@/src/rewrite/built-in/detect-relationship";
+
+test.each([
+	["My boss keeps texting me", null],
+	["a co-worker ate my lunch", null],
+	["This guy from work won't take a hint", null],
+	["My manager called while I was with my mum", null],
+	["Jess wants me to cover her shift", null],
+	["She wants more changes", "Client"],
+	["He's late again", "Sam (work)"],
+	["My wife is furious that he rang at midnight", "my boss"],
+])("%j with label %j is work", (text, label) => {
+	expect(detectRelationship({ text, label })).toBe("work");
+});
+
+test.each([
+	["my mum calls me at work", null],
+	["She embarrassed me in front of my boss", null],
+	["All he talks about is his manager", null],
+	["You're not my boss", null],
+	["The property manager let himself in", null],
+	["My sister rang while I was in a meeting", null],
+	["My boss heard the whole call", "Dad"],
+	["😤", null],
+])("%j with label %j is personal", (text, label) => {
+	expect(detectRelationship({ text, label })).toBe("personal");
+});
