@@ -1,0 +1,17 @@
+import { normalizeText } from "./text";
+import { getReplyText, type Reply, type Vent } from "./vent";
+
+export const MAX_QUERY_LENGTH = 200;
+
+/** Returns the distinct normalized words of text. NUL separates words because it ends a LIKE match. */
+export function extractSearchWords(text: string): string[] {
+	return [...new Set(normalizeText(text).match(/[^\s\0]+/g))];
+}
+
+export function buildSearchText(
+	vent: Pick<Vent, "rawText" | "label">,
+	replies: Pick<Reply, "text" | "editedText">[],
+): string {
+	const searchableTexts = [vent.label ?? "", vent.rawText, ...replies.map(getReplyText)];
+	return extractSearchWords(searchableTexts.join(" ")).join(" ");
+}
