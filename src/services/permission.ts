@@ -5,3 +5,11 @@ export interface PermissionService {
 	getPermission(): Promise<PermissionStatus>;
 	requestPermission(): Promise<PermissionStatus>;
 }
+
+export function getPermissionStatus(response: {
+	granted: boolean;
+	canAskAgain: boolean;
+}): PermissionStatus {
+	if (response.granted) return "granted";
+	return response.canAskAgain ? "requestable" : "blocked";
+}

@@ -1,0 +1,135 @@
+import { startOfMinute } from "date-fns/startOfMinute";
+import { resetDraftOfVent } from "@/src/database/draft-queries";
+import {
+	deleteSealRow,
+	insertSeal,
+	type SealWithTier,
+	selectActiveSeals,
+	selectSeal,
+	updateSeal,
+} from "@/src/database/seal-queries";
+import { markVentSaved, selectReply, selectVent } from "@/src/database/vent-queries";
+import { ActionError } from "@/src/domain/action-error";
+import {
+	findRecallError,
+	getPresetRecallTime,
+	getSnoozedRecallTime,
+	type RecallPresetHours,
+} from "@/src/domain/recall";
+import { isFinalSealState, type SealEvent, transitionSeal } from "@/src/domain/seal";
+import { getReplyText, type Vent } from "@/src/domain/vent";
+import type { ActionContext } from "./action-context";
+import { writeWithDraft } from "./draft";
+import { isProUser } from "./plan";
+import { reconcileReminders, requestReminderPermissionOnce } from "./reminders";
+
+export type SealDetail = { seal: SealWithTier; vent: Vent };
+
+type SealRequest = {
+	/** Chosen by the caller, so that a repeated request creates one seal. */
+	sealId: string;
+	replyId: string;
+	recall: RecallPresetHours | Date;
+};
+
+export function listActiveSeals(context: ActionContext): Promise<SealWithTier[]> {
+	return context.database.read((session) => selectActiveSeals(session, context.getCurrentTime()));
+}
+
+/** Returns null for a missing or finished seal. The vent is included even if history locks it. */
+export function getActiveSeal(context: ActionContext, sealId: string): Promise<SealDetail | null> {
+	return context.database.read(async (session) => {
+		const seal = await selectSeal(session, sealId, context.getCurrentTime());
+		if (!seal || isFinalSealState(seal.state)) return null;
+		return { seal, vent: await selectVent(session, seal.ventId) };
+	});
+}
+
+async function validateCustomRecallTime(context: ActionContext, recallAt: Date): Promise<Date> {
+	if (!(await isProUser(context)))
+		throw new ActionError("pro_required", "A custom recallAt requires Pro");
+	const recallError = findRecallError(recallAt, context.getCurrentTime());
+	if (recallError)
+		throw new ActionError(recallError, `recallAt ${recallAt.toISOString()} is out of bounds`);
+	return startOfMinute(recallAt);
+}
+
+/** Seals a reply, saves its vent to history and resets the draft. */
+export async function createSeal(
+	context: ActionContext,
+	{ sealId, replyId, recall }: SealRequest,
+): Promise<void> {
+	const now = context.getCurrentTime();
+	const recallAt =
+		typeof recall === "number"
+			? getPresetRecallTime(recall, now)
+			: await validateCustomRecallTime(context, recall);
+
+	await writeWithDraft(context, async (session) => {
+		const reply = await selectReply(session, replyId);
+		const vent = await selectVent(session, reply.ventId);
+		await markVentSaved(session, vent.id, now);
+		await resetDraftOfVent(session, vent);
+		await insertSeal(session, {
+			id: sealId,
+			ventId: vent.id,
+			replyId,
+			heldText: getReplyText(reply),
+			label: vent.label,
+			recallAt: recallAt.toISOString(),
+			notificationId: null,
+			state: "sealed",
+			createdAt: now.toISOString(),
+			updatedAt: now.toISOString(),
+		});
+	});
+	// The seal is stored, so a failed prompt is not an error: reconcileReminders reports the status.
+	await Promise.allSettled([requestReminderPermissionOnce(context)]);
+	await reconcileReminders(context);
+}
+
+function applySealEvent(context: ActionContext, sealId: string, event: SealEvent): Promise<void> {
+	return context.database.write(async (session) => {
+		const now = context.getCurrentTime();
+		const seal = await selectSeal(session, sealId, now);
+		if (!seal) throw new ActionError("not_found", `No seal has id ${sealId}`);
+		await updateSeal(session, transitionSeal(seal, event, now));
+	});
+}
+
+export function editHeldText(
+	context: ActionContext,
+	{ sealId, heldText }: { sealId: string; heldText: string },
+): Promise<void> {
+	return applySealEvent(context, sealId, { type: "edit", heldText });
+}
+
+/** Snoozes by 24 hours, or until customRecallAt. */
+export async function snoozeSeal(
+	context: ActionContext,
+	{ sealId, customRecallAt }: { sealId: string; customRecallAt?: Date },
+): Promise<void> {
+	const detail = await getActiveSeal(context, sealId);
+	if (!detail) throw new ActionError("not_found", `No active seal has id ${sealId}`);
+	const recallAt = customRecallAt
+		? await validateCustomRecallTime(context, customRecallAt)
+		: getSnoozedRecallTime(new Date(detail.seal.recallAt), context.getCurrentTime());
+	await applySealEvent(context, sealId, { type: "snooze", recallAt });
+	await reconcileReminders(context);
+}
+
+export async function markSealSent(context: ActionContext, sealId: string): Promise<void> {
+	await applySealEvent(context, sealId, { type: "mark_sent" });
+	await reconcileReminders(context);
+}
+
+export async function releaseSeal(context: ActionContext, sealId: string): Promise<void> {
+	await applySealEvent(context, sealId, { type: "release" });
+	await reconcileReminders(context);
+}
+
+/** Keeps the vent and its replies. */
+export async function deleteSeal(context: ActionContext, sealId: string): Promise<void> {
+	await context.database.write((session) => deleteSealRow(session, sealId));
+	await reconcileReminders(context);
+}
