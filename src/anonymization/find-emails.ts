@@ -2,12 +2,12 @@ import { type FoldedText, getSourceRange } from "./fold-text";
 import { getMatchRange, type TextRange } from "./text-match";
 import { UNSPACED_SCRIPT } from "./unspaced-script";
 
-/** Latin to Sinhala. As ranges, because each \p{L} in a pattern is slow to compile. */
-const LETTER = String.raw`[a-z\u00DF-\u060B\u0620-\u0963\u0971-\u0DFF]`;
+/** The scripts that use spaces. As ranges, because each \p{L} in a pattern is slow to compile. */
+const LETTER = String.raw`[a-z\u00DF-\u060B\u0620-\u0963\u0971-\u0DFF\u10A0-\u10FF\u1200-\u135F]`;
 const ATOM = String.raw`(?:${LETTER}|[\d_])+`;
 const DOT = String.raw`(?:\.| dot | ?[(\[]dot[)\]] ?)`;
 const LOCAL_SEPARATOR = `(?:[.'+%&=#$*~-]{1,2}|${DOT}| underscore )`;
-const LOCAL_PART = `(?:${ATOM}(?:${LOCAL_SEPARATOR}${ATOM})*[.+-]?|${UNSPACED_SCRIPT}+|"[^"]{1,64}"(?=@))`;
+const LOCAL_PART = `(?:${ATOM}(?:${LOCAL_SEPARATOR}${ATOM})*(?:[.'+-](?=@))?|${UNSPACED_SCRIPT}+|"[^"]{1,64}"(?=@))`;
 
 const DOMAIN_LABEL = `(?:${ATOM}(?:-+${ATOM})*|${UNSPACED_SCRIPT}+)`;
 const SUBDOMAINS = `(?:${DOMAIN_LABEL}${DOT}){1,8}`;
@@ -21,6 +21,7 @@ const HOST_FORMS = [
 	String.raw`(?:@| ?[(\[]at[)\]] ?)(?:${SUBDOMAINS}${ANY_TLD}|${IP_ADDRESS})`,
 	` ?@ ?${SUBDOMAINS}${COMMON_TLD}`,
 	` ?@ ?${MAIL_PROVIDER}(?:[., ]{1,3}${COMMON_TLD})?`,
+	`@${LETTER}${DOMAIN_LABEL}(?: ?[.,] ?${COMMON_TLD})?`,
 	` at ${MAIL_PROVIDER}(?:${DOT}${ANY_TLD}){1,2}`,
 	` at (?:${DOMAIN_LABEL} dot ){1,8}${COMMON_TLD}`,
 ];

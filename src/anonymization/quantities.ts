@@ -8,6 +8,8 @@ const DATE = joinAlternatives([
 	String.raw`(?:${DAY}[./-]${MONTH}|${MONTH}[./-]${DAY})[./-](?:${YEAR}|\d\d)`,
 	`${YEAR}[./-]${MONTH}[./-]${DAY}`,
 	`${MONTH}/${YEAR}(?! \\d)`,
+	// With a leading zero, this is an area code.
+	`(?!0)${DAY}/${DAY}`,
 ]);
 const DATE_WITHOUT_YEAR = String.raw`${DAY}[./]${DAY}\.?`;
 
@@ -22,6 +24,8 @@ const NUMBER = joinAlternatives([
 	String.raw`[1-9]\d{0,11}${DECIMALS}`,
 ]);
 const NUMBER_RANGE = String.raw`${NUMBER}(?: ?- ?[1-9]\d{0,5}(?! \d))?`;
+const COMMA_GROUPED = String.raw`[1-9]\d{0,2}(?:,\d{2,3}){0,3},\d{3}${DECIMALS}`;
+const FRACTIONAL = String.raw`[1-9]\d{0,6}[.,]\d\d`;
 const THOUSANDS = String.raw`[1-9]\d{0,2}[ .]?000`;
 const CURRENCY = String.raw`(?:\p{Sc}|(?<![a-z])(?:usd|eur|gbp|cad|aud|nzd|chf|inr|jpy|rs|kr)(?![a-z])\.?)`;
 const CURRENCY_NAME = "dollars|bucks|euros?|pounds|quid|rupees|pesos|yen|grand";
@@ -49,8 +53,8 @@ const UNAMBIGUOUS_QUANTITIES = [
 	String.raw`${START}${NUMBER_RANGE} ?(?:${CURRENCY}|(?:${CURRENCY_NAME})\b)(?!\.? ?\d)`,
 	// owes me 1234567
 	String.raw`\b(?:${MONEY_VERB})(?: me| us| him| her| them| you)? [1-9]\d{0,6}${END}(?! \d)`,
-	// 1,234,567
-	String.raw`${START}[1-9]\d{0,2}(?:,\d{2,3}){0,3},\d{3}${DECIMALS}${END}`,
+	// 1,234,567, 1,000-2,000
+	`${START}${COMMA_GROUPED}(?:-${COMMA_GROUPED})?${END}`,
 	// 20 times
 	String.raw`${START}[1-9]\d?0{0,6} (?:${COUNT_UNIT})\b`,
 ].map((source) => new RegExp(source, "gu"));
@@ -73,8 +77,8 @@ const LIKELY_QUANTITY = new RegExp(
 		`${THOUSANDS}(?: ?- ?${THOUSANDS})?`,
 		// 1 500 000, 2000000, 1.234.567
 		String.raw`[1-9]\d{0,2}(?:[ .]\d\d0[ .]000|0{5,6})|[1-9]\.\d{3}\.\d{3}`,
-		// 12345.67, 12 345,67
-		String.raw`[1-9]\d{0,6}[.,]\d\d|[1-9]\d{0,2}(?:[ .]\d{3})+,\d\d`,
+		// 12345.67, 15.99-25.99, 12 345,67
+		String.raw`${FRACTIONAL}(?: ?- ?${FRACTIONAL})?|[1-9]\d{0,2}(?:[ .]\d{3})+,\d\d`,
 	])}$`,
 );
 

@@ -23,7 +23,7 @@ export const VALID_REPLIES: ReplySet = {
 };
 
 /** Responds with a chat completion whose content is output as JSON. */
-export function createOutputResponder(output: unknown): Responder {
+function createOutputResponder(output: unknown): Responder {
 	return createMessageResponder({ content: JSON.stringify(output) });
 }
 
