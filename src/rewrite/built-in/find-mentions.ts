@@ -26,7 +26,7 @@ function getCueSentence(vent: string, match: RegExpExecArray): CueSentence {
 	const before = vent.slice(Math.max(0, match.index - MAX_CONTEXT_LENGTH), match.index);
 	const after = vent.slice(endIndex, endIndex + MAX_CONTEXT_LENGTH);
 	return {
-		prefix: before.split(SENTENCE_BOUNDARY).at(-1) ?? "",
+		prefix: before.split(SENTENCE_BOUNDARY).at(-1)?.trimStart() ?? "",
 		suffix: after.split(SENTENCE_BOUNDARY)[0] ?? "",
 	};
 }

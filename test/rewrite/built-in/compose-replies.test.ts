@@ -72,7 +72,10 @@ describe("every reply in the catalog", () => {
 			/capacity|hold(?:ing)? space|bandwidth|boundar|trigger|self-care|circle back|going forward|touch base|emotional labor/i,
 		],
 		["diagnosis", /toxic|narcissis|gaslight|manipulat|abusive|codependen/i],
-		["promise", /promise|rain check|make it up|another time|I(?:’ll| will) (?!decide)/i],
+		[
+			"promise",
+			/promise|rain check|make it up|another time|I(?:’ll| will) (?!make up my own mind)/i,
+		],
 		[
 			"invented excuse",
 			/I(?:’m| am) (?:busy|sick|ill|away|broke)|other plans already|prior commitment|can’t afford/i,

@@ -32,6 +32,7 @@ describe("situations", () => {
 		["decline_extra_work", "wants me to cover her shift", "cover the shift"],
 		["decline_favor", "I don't mind babysitting but I'm not doing her taxes", "your taxes"],
 		["decline_favor", "I helped her move last year and now she wants a ride", "a ride"],
+		["decline_favor", "Unbelievable. Babysit again? No", "babysit"],
 		["decline_hosting", "They want to stay with us", "have you stay"],
 		["decline_hosting", "He's been on my couch since March", "somewhere else to stay"],
 		["decline_hosting", "It's 1am, go home", "head home"],

@@ -47,7 +47,7 @@ export const DECLINE_AFTER_HOURS_WORK: CatalogEntry = {
 			"So that you can plan around it, I’m not available {period}. Thanks for understanding.",
 			"I know there’s a lot to get done. I’m unavailable {period}, so this will need to wait until I’m back at work.",
 			"I want to be clear about my availability: I won’t be picking up work {period}. I appreciate you planning around that.",
-			"I realize the timing isn’t ideal. I’m not able to work {period}. It’s best to catch me during the working day.",
+			"I realize the timing isn’t ideal. I’m not able to work {period}. Please catch me when I’m next in.",
 			"I appreciate that this matters. I won’t be checking or answering work messages {period}. Thanks for bearing with me.",
 			"To avoid any confusion, I won’t be available {period}. Please save anything for me until I’m next working.",
 		],

@@ -37,7 +37,7 @@ export const DECLINE_FAVOR: CatalogEntry = {
 			"It means a lot that you trust me with this. I won’t be able to {action} {day}, and I’d rather tell you now than let you down later. Thank you for understanding.",
 			"I know a no makes things harder for you, and I’m sorry about that. I’m not going to be able to {action} {day}. I do hope {wish}.",
 			"I can see why you’d ask, and I gave it real thought. I’m not able to {action} {day}. I’m telling you plainly because I’d like things to stay easy between us.",
-			"I don’t find it easy to say no to you, especially when I know {empathy}. I can’t {action} {day}. I’m hoping {wish}.",
+			"I don’t find it easy to say no, especially when I know {empathy}. I can’t {action} {day}. I’m hoping {wish}.",
 		],
 	},
 };

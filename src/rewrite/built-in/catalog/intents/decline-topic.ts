@@ -28,7 +28,7 @@ export const DECLINE_TOPIC: CatalogEntry = {
 			"I know it’s on your mind, but I’d rather not talk about {topic}. Thanks for respecting that.",
 			"I understand you’re interested. I’m not going to discuss {topic}, so let’s talk about other things.",
 			"I’d like to keep {subject} out of our conversations from now on. I appreciate you going along with that.",
-			"I’m happy to talk about plenty of things, but not {subject}. Please leave that one alone.",
+			"I’m happy to talk about plenty of things, but {subject} isn’t one of them. Thanks for leaving it alone.",
 			"So that you’re not left guessing: I don’t want to talk about {topic}. Thanks for understanding.",
 			"I realize you may have more to say. I’ve decided not to discuss {topic}, so let’s leave it there.",
 			"I’d rather be direct than keep dodging it. I won’t be discussing {topic}, and I’d appreciate you not bringing it up.",

@@ -74,7 +74,7 @@ export const REQUEST_RELIABLE_SCHEDULING: CatalogEntry = {
 			},
 			"I don’t want this to turn into a sore spot between us, so I’d rather just say it. I need {need}. It would mean a lot to me.",
 			"You may not realize how much I arrange around our plans. I really do need {need}. Thank you for hearing me out, I know it’s not fun to be told.",
-			"Nobody gets this right every time, me included. What I need is {need}. I’m bringing it up because I’d like things to stay easy between us.",
+			"Nobody gets this right every time, me included. Still, I need {need}. I’m bringing it up because I’d like things to stay easy between us.",
 			"I know your days get full, and I’m not trying to make you feel bad. I’m just asking you to {request}. I’d really appreciate it.",
 			"I appreciate that {empathy}, and I’m glad to make time for you. In return, I need {need}. I think we’d both find it less stressful.",
 		],

@@ -1,6 +1,5 @@
 import type { CatalogEntry } from "../catalog-entry";
 import { BELONGING } from "../lexicons/belongings";
-import { createGapPattern } from "../lexicons/contexts";
 
 const NUMBER = "\\d{1,6}(?:,\\d{3})?(?:\\.\\d{1,2})?k?";
 const AMOUNT = `([$£€]${NUMBER}|${NUMBER} (?:dollars|bucks|pounds|quid|euros))(?![,.]?\\d| (?:a|an|per|each|every|twice|here|worth|million|thousand|grand)\\b)`;
@@ -32,19 +31,16 @@ export const REQUEST_REPAYMENT: CatalogEntry = {
 			exclusions: [
 				"(?<=[$£€])\\d[^$£€]*[$£€]\\d+|(?:another|plus|then|only|back) \\d+",
 				"i (?:borrowed|owe)|half|the rest|part of|some of|only (?:paid|gave|sent|got)",
-				`(?<=[$£€])${NUMBER} ${BELONGING}`,
+				`my [$£€]${NUMBER} (?!back|and|now|from|by|for|is)[a-z]+`,
 			],
 			slots: { action: "send me the {capture} you owe", outcome: "the {capture} paid back" },
 		},
 		{
 			cues: [
-				`(?:borrowed|lent|loaned|has|have|had|got|took|kept|return\\w*|back|wheres|where is)${createGapPattern(2)} my ${BELONGING}`,
+				`(?:borrowed|lent|loaned|has|have|had|got|took|kept|return\\w*|back|wheres|where is)(?: \\w+){0,2} my ${BELONGING}`,
 				`my ${BELONGING} back`,
 			],
-			exclusions: [
-				"money|owes?|pay|paid|broke|lost|crashed|ruined|sold",
-				`${BELONGING},? (?:and )?my ${BELONGING}`,
-			],
+			exclusions: ["money|owes?|pay|paid|broke|lost|crashed|ruined|sold", "my \\w+(?:,|,? and) my"],
 			slots: { action: "return my {capture}", outcome: "my {capture} back" },
 		},
 		{

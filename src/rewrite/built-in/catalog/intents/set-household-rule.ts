@@ -13,7 +13,7 @@ export const SET_HOUSEHOLD_RULE: CatalogEntry = {
 	situations: [
 		{
 			cues: [
-				`(?:${TAKING_VERBS}|drinks?|drinking|drank|finish\\w*)(?: all| all of)? my(?: \\w+)? (?:${FOODS})`,
+				`(?:${TAKING_VERBS}|drinks?|drinking|drank|finish\\w*|hands off)(?: all| all of)? my(?: \\w+)? (?:${FOODS})`,
 				"(?<!(?:dog|puppy|cat) )(?:eats?|eating|ate)(?: up)?(?: all| all of)? my",
 			],
 			slots: {
@@ -38,7 +38,7 @@ export const SET_HOUSEHOLD_RULE: CatalogEntry = {
 		{
 			cues: [
 				`${TAKING_VERBS}(?: all| up)? my(?: \\w+)? (?:stuff|things|shit|shampoo|makeup|skincare|towels?|razor|mug|stapler)`,
-				"leave my (?:stuff|things|shit) alone|(?:hands off|touch\\w*) my",
+				"leave my (?:stuff|things|shit) alone|(?:hands off|touch\\w*) my(?! food)",
 			],
 			slots: {
 				request: "get my okay before you use my things",

@@ -16,13 +16,13 @@ const REQUEST_VERBS = [
 ].join("|");
 const REFUSALS = [
 	"(?:im|i am) not|i (?:really |just )?(?:wont|will not|cant|cannot|refuse to)",
-	"(?:dont|do not) want to|(?:sick|tired) of|(?:im|i am|so) done|no way|no more|(?<=^ ?|, )not|(?:someone|somebody) else (?:to|can)",
+	"(?:dont|do not) want to|(?:sick|tired) of|(?:im|i am|so) done|no way|no more|(?<=^|, )not|(?:someone|somebody) else (?:to|can)",
 ].join("|");
 
 /** The cue is what the other person asks for, or what the user refuses. */
 export const REQUEST_CONTEXTS: Patterns = [
 	`(?<!\\bi )(?:${REQUEST_VERBS})${createGapPattern(6)} CUE`,
-	"^ ?(?:(?:a|an|another|the|more|\\d+ ?[ap]m) )?CUE|you cant CUE",
+	"^(?:(?:a|an|another|the|more|\\d+ ?[ap]m) )?CUE|you cant CUE",
 	`(?:${REFUSALS})${createGapPattern(4)} CUE`,
 ];
 
@@ -36,7 +36,7 @@ export const PAST_CONTEXTS: Patterns = [
 export const COMPLAINT_CONTEXTS: Patterns = [
 	`(?:keeps?|always|constantly|stop|quit|please|needs?|wants?|never|sick of|tired of|every \\w+|has|hes|shes|youre|youve)${createGapPattern(5)} CUE`,
 	`CUE${createGapPattern(5)} (?:every|again|all (?:day|night|the time)|constantly|without)`,
-	"(?:^ ?(?:i|you|he|she|they|person)|is|are) CUE",
+	"(?:^(?:i|you|he|she|they|person)|is|are) CUE|^CUE",
 ];
 
 /** The user says that the cue is not what the vent is about. */
