@@ -3,7 +3,7 @@ import type {
 	StoreTransaction,
 } from "@/modules/store-billing/src/store-billing-types";
 import type { Entitlement } from "@/src/domain/entitlement";
-import { applyTimeout } from "./apply-timeout";
+import { applyTimeout } from "@/src/services/apply-timeout";
 import type { Billing, Offer, PurchaseOutcome } from "./billing";
 import { type BasePlan, selectBasePlan } from "./select-base-plan";
 import { deriveEntitlement, derivePurchaseOutcome, isVerifiedPurchase } from "./transaction-rules";

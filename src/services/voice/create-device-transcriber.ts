@@ -2,7 +2,7 @@ import { getLocales } from "expo-localization";
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import pLimit from "p-limit";
 import { Linking, Platform } from "react-native";
-import { applyTimeout } from "@/src/services/billing/apply-timeout";
+import { applyTimeout } from "@/src/services/apply-timeout";
 import { RecognitionError, recognizeAudioFile } from "./recognize-audio-file";
 import { selectSpeechLocale } from "./select-speech-locale";
 import type { Transcriber, TranscriberAvailability } from "./transcriber";

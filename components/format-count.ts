@@ -1,0 +1,7 @@
+export function formatNumber(value: number): string {
+	return value.toLocaleString("en-US");
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+	return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,24 @@
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Divider } from "react-native-paper";
+import { RADII } from "@/theme/layout";
+import { Card } from "./card";
+
+/** A card of ListRow children with dividers between them. */
+export function ListGroup({ children }: { children: ReactNode }): ReactNode {
+	const rows = Children.toArray(children).filter(isValidElement);
+	return (
+		<Card style={styles.group}>
+			{rows.map((row, index) => (
+				<Fragment key={row.key}>
+					{index > 0 && <Divider bold />}
+					{row}
+				</Fragment>
+			))}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	group: { gap: 0, paddingHorizontal: 16, paddingVertical: 0, borderRadius: RADII.row },
+});

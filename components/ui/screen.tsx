@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from "react";
+import { Keyboard, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useScreenPadding } from "@/hooks/use-screen-padding";
+import { SPACING } from "@/theme/layout";
+import { createStyleHook } from "@/theme/theme-context";
+
+type Props = { children: ReactNode; header?: ReactNode; footer?: ReactNode; backdrop?: ReactNode };
+
+/** A full screen with scrolling content. The footer and the caret stay above the keyboard. */
+export function Screen({ children, header, footer, backdrop }: Props): ReactNode {
+	const styles = useStyles();
+	const { paddingTop, paddingBottom } = useScreenPadding();
+	const [footerHeight, setFooterHeight] = useState(0);
+
+	return (
+		<View style={[styles.screen, { paddingTop }]}>
+			{backdrop}
+			{header}
+			<KeyboardAwareScrollView
+				bottomOffset={footerHeight + SPACING.screen}
+				keyboardShouldPersistTaps="handled"
+				onScrollBeginDrag={Keyboard.dismiss}
+				style={styles.scrollView}
+				contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+			>
+				{children}
+			</KeyboardAwareScrollView>
+			{footer && (
+				<KeyboardStickyView offset={{ opened: paddingBottom - SPACING.gap }}>
+					<View
+						onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+						style={[styles.footer, !backdrop && styles.opaque, { paddingBottom }]}
+					>
+						{footer}
+					</View>
+				</KeyboardStickyView>
+			)}
+		</View>
+	);
+}
+
+const useStyles = createStyleHook((colors) => ({
+	screen: { flex: 1, backgroundColor: colors.background },
+	scrollView: { flex: 1 },
+	content: {
+		flexGrow: 1,
+		gap: SPACING.gap,
+		paddingHorizontal: SPACING.screen,
+		paddingBottom: SPACING.small,
+	},
+	footer: { gap: 10, paddingTop: 10, paddingHorizontal: SPACING.screen },
+	opaque: { backgroundColor: colors.background },
+}));

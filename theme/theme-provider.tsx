@@ -1,0 +1,38 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactNode, useEffect } from "react";
+import { useColorScheme } from "react-native";
+import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+import type { AppearancePreference } from "@/src/domain/settings";
+import { COLORS } from "./colors";
+import { createPaperTheme } from "./paper-theme";
+import { ColorSchemeContext } from "./theme-context";
+
+type Props = { appearance: AppearancePreference; children: ReactNode };
+
+export function ThemeProvider({ appearance, children }: Props): ReactNode {
+	const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+	const isMotionReduced = useReducedMotion();
+	const scheme = appearance === "system" ? systemScheme : appearance;
+	const { background } = COLORS[scheme];
+	const navigationTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
+
+	useEffect(() => {
+		setBackgroundColorAsync(background);
+	}, [background]);
+
+	return (
+		<ColorSchemeContext value={scheme}>
+			<PaperThemeProvider theme={createPaperTheme(scheme, isMotionReduced)}>
+				<NavigationThemeProvider
+					value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background } }}
+				>
+					<StatusBar style={scheme === "dark" ? "light" : "dark"} />
+					{children}
+				</NavigationThemeProvider>
+			</PaperThemeProvider>
+		</ColorSchemeContext>
+	);
+}
