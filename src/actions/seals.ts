@@ -14,7 +14,7 @@ import {
 	findRecallError,
 	getPresetRecallTime,
 	getSnoozedRecallTime,
-	type RecallPresetHours,
+	type Recall,
 } from "@/src/domain/recall";
 import { isFinalSealState, type SealEvent, transitionSeal } from "@/src/domain/seal";
 import { getReplyText, type Vent } from "@/src/domain/vent";
@@ -23,25 +23,24 @@ import { writeWithDraft } from "./draft";
 import { isProUser } from "./plan";
 import { reconcileReminders, requestReminderPermissionOnce } from "./reminders";
 
-export type SealDetail = { seal: SealWithTier; vent: Vent };
-
 type SealRequest = {
 	/** Chosen by the caller, so that a repeated request creates one seal. */
 	sealId: string;
 	replyId: string;
-	recall: RecallPresetHours | Date;
+	recall: Recall;
 };
 
 export function listActiveSeals(context: ActionContext): Promise<SealWithTier[]> {
 	return context.database.read((session) => selectActiveSeals(session, context.getCurrentTime()));
 }
 
-/** Returns null for a missing or finished seal. The vent is included even if history locks it. */
-export function getActiveSeal(context: ActionContext, sealId: string): Promise<SealDetail | null> {
+/** An active seal's vent is readable even if history locks it. */
+export function getSealedVent(context: ActionContext, sealId: string): Promise<Vent> {
 	return context.database.read(async (session) => {
-		const seal = await selectSeal(session, sealId, context.getCurrentTime());
-		if (!seal || isFinalSealState(seal.state)) return null;
-		return { seal, vent: await selectVent(session, seal.ventId) };
+		const seal = await selectSeal(session, sealId);
+		if (isFinalSealState(seal.state))
+			throw new ActionError("not_found", `Seal ${sealId} is in final state ${seal.state}`);
+		return selectVent(session, seal.ventId);
 	});
 }
 
@@ -90,10 +89,8 @@ export async function createSeal(
 
 function applySealEvent(context: ActionContext, sealId: string, event: SealEvent): Promise<void> {
 	return context.database.write(async (session) => {
-		const now = context.getCurrentTime();
-		const seal = await selectSeal(session, sealId, now);
-		if (!seal) throw new ActionError("not_found", `No seal has id ${sealId}`);
-		await updateSeal(session, transitionSeal(seal, event, now));
+		const seal = await selectSeal(session, sealId);
+		await updateSeal(session, transitionSeal(seal, event, context.getCurrentTime()));
 	});
 }
 
@@ -109,11 +106,10 @@ export async function snoozeSeal(
 	context: ActionContext,
 	{ sealId, customRecallAt }: { sealId: string; customRecallAt?: Date },
 ): Promise<void> {
-	const detail = await getActiveSeal(context, sealId);
-	if (!detail) throw new ActionError("not_found", `No active seal has id ${sealId}`);
+	const seal = await context.database.read((session) => selectSeal(session, sealId));
 	const recallAt = customRecallAt
 		? await validateCustomRecallTime(context, customRecallAt)
-		: getSnoozedRecallTime(new Date(detail.seal.recallAt), context.getCurrentTime());
+		: getSnoozedRecallTime(new Date(seal.recallAt), context.getCurrentTime());
 	await applySealEvent(context, sealId, { type: "snooze", recallAt });
 	await reconcileReminders(context);
 }

@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, inArray, type SQL } from "drizzle-orm";
+import { ActionError } from "@/src/domain/action-error";
 import { ACTIVE_SEAL_STATES, getSealState, type Seal } from "@/src/domain/seal";
 import type { Tier } from "@/src/domain/tier";
 import type { Session } from "./open-database";
@@ -28,13 +29,10 @@ export function selectSealsOfVent(
 	return selectSeals(session, eq(sealTable.ventId, ventId), now);
 }
 
-export async function selectSeal(
-	session: Session,
-	sealId: string,
-	now: Date,
-): Promise<SealWithTier | null> {
-	const [seal] = await selectSeals(session, eq(sealTable.id, sealId), now);
-	return seal ?? null;
+export async function selectSeal(session: Session, sealId: string): Promise<Seal> {
+	const [seal] = await session.select().from(sealTable).where(eq(sealTable.id, sealId));
+	if (!seal) throw new ActionError("not_found", `No seal has id ${sealId}`);
+	return seal;
 }
 
 /** Does nothing if seal.id exists. */

@@ -5,6 +5,9 @@ export const RECALL_PRESET_HOURS = [24, 48] as const;
 
 export type RecallPresetHours = (typeof RECALL_PRESET_HOURS)[number];
 
+/** A preset delay, or a custom time. */
+export type Recall = RecallPresetHours | Date;
+
 export type RecallError = "recall_too_soon" | "recall_too_late";
 
 // Delays are elapsed time, so a daylight-saving change does not alter them.

@@ -1,0 +1,45 @@
+import ScanFace from "lucide-react-native/icons/scan-face";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { Keyboard } from "react-native";
+import { Backdrop } from "@/components/ui/backdrop";
+import { Button } from "@/components/ui/button";
+import { Logo } from "@/components/ui/logo";
+import { Screen } from "@/components/ui/screen";
+import { StatusMessage } from "@/components/ui/status-message";
+import { useShowSnackbar } from "@/contexts/snackbar-context";
+import { useAction } from "@/hooks/use-action";
+import { unlockApp } from "@/src/actions/app-lock";
+import { ColorSchemeContext } from "@/theme/theme-context";
+
+export function LockScreen({ isInBackground }: { isInBackground: boolean }): ReactNode {
+	const showSnackbar = useShowSnackbar();
+	const unlock = useAction(unlockApp, {
+		onSuccess(result) {
+			if (result === "passcode_missing")
+				showSnackbar({ message: "App lock is off, because this phone no longer has a passcode." });
+		},
+	});
+	const promptForUnlock = useEffectEvent(() => unlock.run());
+
+	useEffect(() => {
+		Keyboard.dismiss();
+		if (!isInBackground) promptForUnlock();
+	}, [isInBackground]);
+
+	return (
+		<Screen
+			backdrop={<Backdrop variant="bottom" />}
+			footer={
+				<ColorSchemeContext value="light">
+					<Button label="Unlock" icon={ScanFace} onPress={unlock.run} />
+				</ColorSchemeContext>
+			}
+		>
+			<StatusMessage
+				illustration={<Logo width={84} />}
+				title="Leeway is locked"
+				description="Your words are waiting, just for you."
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,9 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
+import { navigateToTab, type TabPath } from "./navigate";
+
+/** Unlike expo-router's Redirect, returns to the mounted tabs instead of stacking a second copy. */
+export function TabRedirect({ path }: { path: TabPath }): null {
+	useFocusEffect(useCallback(() => navigateToTab(path), [path]));
+	return null;
+}

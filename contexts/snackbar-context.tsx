@@ -1,0 +1,64 @@
+import { createContext, type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { Snackbar } from "react-native-paper";
+import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { RADII, SIZES, SPACING } from "@/theme/layout";
+import { useColors } from "@/theme/theme-context";
+import { FONT_FAMILIES, TEXT_STYLES } from "@/theme/typography";
+import { useRequiredContext } from "./use-required-context";
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 10_000;
+/** Clears the tab bar and the primary button below it. */
+const BOTTOM_OFFSET = 120;
+
+type SnackbarContent = { message: string; action?: { label: string; onPress: () => void } };
+
+const ShowSnackbarContext = createContext<((content: SnackbarContent) => void) | null>(null);
+
+export function useShowSnackbar(): (content: SnackbarContent) => void {
+	return useRequiredContext(ShowSnackbarContext);
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
+	const [content, setContent] = useState<SnackbarContent | null>(null);
+	const colors = useColors();
+	const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+	useAnnouncement(content?.message ?? null);
+
+	return (
+		<ShowSnackbarContext value={setContent}>
+			{children}
+			{content && (
+				<Snackbar
+					key={content.message}
+					visible
+					duration={content.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+					action={
+						content.action && {
+							...content.action,
+							textColor: colors.onPrimary,
+							labelStyle: styles.actionLabel,
+							contentStyle: styles.action,
+						}
+					}
+					onDismiss={() => setContent(null)}
+					wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
+					style={styles.snackbar}
+				>
+					<Text variant="secondary" color="onPrimary">
+						{content.message}
+					</Text>
+				</Snackbar>
+			)}
+		</ShowSnackbarContext>
+	);
+}
+
+const styles = StyleSheet.create({
+	snackbar: { marginHorizontal: SPACING.screen, borderRadius: RADII.card },
+	action: { minHeight: SIZES.touchTarget },
+	actionLabel: { ...TEXT_STYLES.secondary, fontFamily: FONT_FAMILIES.bold },
+});

@@ -1,0 +1,56 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useRef } from "react";
+import { getErrorMessage } from "@/components/error-messages";
+import { useActionContext } from "@/contexts/database-context";
+import { useShowSnackbar } from "@/contexts/snackbar-context";
+import type { ActionContext } from "@/src/actions/action-context";
+import { invalidateDatabaseQueries } from "./query-client";
+
+type ActionOptions<Result> = {
+	onSuccess?: (result: Result) => void;
+	/** True if the caller renders the error. By default a snackbar shows it. */
+	rendersError?: boolean;
+	/** True for keystrokes. By default a call during another is dropped, which absorbs double taps. */
+	allowsOverlap?: boolean;
+};
+
+export type Action<Input, Result> = {
+	run: (input: Input) => void;
+	/** Clears result and error. */
+	reset: () => void;
+	isPending: boolean;
+	isSuccess: boolean;
+	result: Result | undefined;
+	error: Error | null;
+};
+
+/** Binds an action to the app's context, and refreshes the database queries after each run. */
+export function useAction<Input = void, Result = void>(
+	action: (context: ActionContext, input: Input) => Promise<Result>,
+	{ onSuccess, rendersError, allowsOverlap }: ActionOptions<Result> = {},
+): Action<Input, Result> {
+	const context = useActionContext();
+	const queryClient = useQueryClient();
+	const showSnackbar = useShowSnackbar();
+	const isRunningRef = useRef(false);
+
+	const { mutate, reset, isPending, isSuccess, data, error } = useMutation({
+		mutationFn: (input: Input) => action(context, input),
+		onSuccess: (result) => onSuccess?.(result),
+		onError(actionError) {
+			if (!rendersError) showSnackbar({ message: getErrorMessage(actionError) });
+		},
+		async onSettled() {
+			await invalidateDatabaseQueries(queryClient);
+			isRunningRef.current = false;
+		},
+	});
+
+	function run(input: Input): void {
+		if (isRunningRef.current && !allowsOverlap) return;
+		isRunningRef.current = true;
+		mutate(input);
+	}
+
+	return { run, reset, isPending, isSuccess, result: data, error };
+}
