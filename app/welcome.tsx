@@ -1,0 +1,50 @@
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import Wind from "lucide-react-native/icons/wind";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Backdrop } from "@/components/ui/backdrop";
+import { FeatureRow } from "@/components/ui/feature-row";
+import { Logo } from "@/components/ui/logo";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { WelcomeActions } from "@/components/welcome/welcome-actions";
+import { SPACING } from "@/theme/layout";
+
+export default function WelcomeScreen(): ReactNode {
+	return (
+		<Screen backdrop={<Backdrop variant="bottom" />} footer={<WelcomeActions />}>
+			<View style={styles.brand}>
+				<Logo width={84} />
+				<Text role="heading" variant="display">
+					Leeway
+				</Text>
+				<Text variant="composer" color="textSecondary" isCentered>
+					Say it raw. Send it calm.
+				</Text>
+			</View>
+			<View style={styles.features}>
+				<FeatureRow
+					icon={Wind}
+					title="Let it all out"
+					description="Type or talk. They never see it."
+				/>
+				<FeatureRow
+					icon={Sparkles}
+					title="Get three calm replies"
+					description="Cold, Neutral and Warm."
+				/>
+				<FeatureRow
+					icon={Hourglass}
+					title="Send it when you’re ready"
+					description="Seal it, and we’ll remind you."
+				/>
+			</View>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	brand: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.small },
+	features: { flexGrow: 1.3, alignSelf: "center", gap: SPACING.card, width: "100%", maxWidth: 300 },
+});

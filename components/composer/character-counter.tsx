@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { formatNumber } from "@/components/format-count";
+import { Text } from "@/components/ui/text";
+import { countCodePoints } from "@/src/domain/text";
+
+export function CharacterCounter({
+	text,
+	maxLength,
+}: {
+	text: string;
+	maxLength: number;
+}): ReactNode {
+	const length = countCodePoints(text);
+	const isOverLimit = length > maxLength;
+	return (
+		<Text
+			aria-label={`${length} of ${maxLength} characters`}
+			variant="caption"
+			color={isOverLimit ? "error" : "textSecondary"}
+			weight={isOverLimit ? "semibold" : "regular"}
+			isNumeric
+		>
+			{formatNumber(length)} / {formatNumber(maxLength)}
+		</Text>
+	);
+}

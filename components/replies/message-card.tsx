@@ -1,0 +1,86 @@
+import Check from "lucide-react-native/icons/check";
+import Pencil from "lucide-react-native/icons/pencil";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { IconButton } from "@/components/ui/icon-button";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { TextInput } from "@/components/ui/text-input";
+import type { Tier } from "@/src/domain/tier";
+import { SPACING } from "@/theme/layout";
+import { TEXT_STYLES } from "@/theme/typography";
+import { SendButtons } from "./send-buttons";
+import { TierCard } from "./tier-card";
+import { TIER_PRESENTATION } from "./tier-presentation";
+
+type Props = {
+	tier: Tier;
+	text: string;
+	/** Called on each keystroke, never with blank text. */
+	onEdit: (text: string) => void;
+	/** Called when the message is copied or shared. */
+	onUse?: () => void;
+};
+
+/** An editable message with Copy and Share. */
+export function MessageCard({ tier, text, onEdit, onUse }: Props): ReactNode {
+	const [edit, setEdit] = useState<{ initialText: string; inputText: string } | null>(null);
+	const [textHeight, setTextHeight] = useState(0);
+	const { title } = TIER_PRESENTATION[tier];
+
+	function startEditing(): void {
+		setEdit({ initialText: text, inputText: text });
+	}
+
+	return (
+		<TierCard tier={tier}>
+			{edit ? (
+				<TextInput
+					aria-label={`${title} reply text`}
+					autoFocus
+					multiline
+					scrollEnabled={false}
+					value={edit.inputText}
+					onChangeText={(inputText) => {
+						setEdit({ ...edit, inputText });
+						onEdit(inputText.trim() === "" ? edit.initialText : inputText);
+					}}
+					style={{ minHeight: textHeight + TEXT_STYLES.body.lineHeight }}
+				/>
+			) : (
+				<Text onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}>{text}</Text>
+			)}
+			<Row style={styles.actions}>
+				<Row wraps style={styles.sendButtons}>
+					<SendButtons
+						tier={tier}
+						text={edit?.inputText.trim() ? edit.inputText : text}
+						onUse={onUse}
+					/>
+				</Row>
+				{edit ? (
+					<IconButton
+						icon={Check}
+						label={`Finish editing ${title} reply`}
+						color={tier}
+						background="transparent"
+						onPress={() => setEdit(null)}
+					/>
+				) : (
+					<IconButton
+						icon={Pencil}
+						label={`Edit ${title} reply`}
+						color="textSecondary"
+						background="transparent"
+						onPress={startEditing}
+					/>
+				)}
+			</Row>
+		</TierCard>
+	);
+}
+
+const styles = StyleSheet.create({
+	actions: { marginRight: -SPACING.gap },
+	sendButtons: { flex: 1 },
+});

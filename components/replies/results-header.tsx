@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { HeaderButton, ScreenHeader } from "@/components/ui/screen-header";
+
+export function ResultsHeader({
+	label,
+	onDone,
+}: {
+	label: string | null;
+	onDone?: () => void;
+}): ReactNode {
+	return (
+		<ScreenHeader
+			title={label ? `For ${label}` : "Your replies"}
+			action={onDone && <HeaderButton label="Done" onPress={onDone} />}
+		/>
+	);
+}

@@ -1,0 +1,58 @@
+import Smartphone from "lucide-react-native/icons/smartphone";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
+import { Text } from "@/components/ui/text";
+import { useEngineStatus } from "@/hooks/preloaded-queries";
+import { useAction } from "@/hooks/use-action";
+import { updateSettings } from "@/src/actions/settings";
+import type { EngineId } from "@/src/domain/engine";
+import { SPACING } from "@/theme/layout";
+import { ColorSchemeContext } from "@/theme/theme-context";
+
+export function WelcomeActions(): ReactNode {
+	const { selectedEngineId, onDeviceEngineId, server } = useEngineStatus();
+	const update = useAction(updateSettings);
+
+	// Stores the engine that the user saw here, so that an update cannot move them to a server.
+	function completeWelcome(preferredEngine: EngineId): void {
+		update.run({ welcomeCompleted: true, preferredEngine });
+	}
+
+	return (
+		<>
+			{server && (
+				<Card background="background" style={styles.notice}>
+					<Text variant="caption" color="textSecondary" isCentered>
+						To write replies, your vent goes to {server.host} without emails, phone numbers or who
+						it’s about.
+					</Text>
+					<Chip
+						icon={Smartphone}
+						label="Keep everything on this phone"
+						onPress={() => completeWelcome(onDeviceEngineId)}
+					/>
+				</Card>
+			)}
+			{/* The gradient behind these is bright in both schemes. */}
+			<ColorSchemeContext value="light">
+				<Button label="Start venting" onPress={() => completeWelcome(selectedEngineId)} />
+				<Text variant="caption" weight="semibold" isCentered>
+					No account. No tracking.
+				</Text>
+			</ColorSchemeContext>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	notice: {
+		alignItems: "center",
+		gap: SPACING.tiny,
+		paddingHorizontal: SPACING.gap,
+		paddingTop: 14,
+		paddingBottom: SPACING.small,
+	},
+});
