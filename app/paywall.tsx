@@ -1,0 +1,54 @@
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { navigateBack } from "@/components/navigation/navigate";
+import { ProBenefits } from "@/components/paywall/pro-benefits";
+import { PurchaseActions } from "@/components/paywall/purchase-actions";
+import { Backdrop } from "@/components/ui/backdrop";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { usePlan } from "@/hooks/preloaded-queries";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+import { SPACING } from "@/theme/layout";
+
+export default function PaywallScreen(): ReactNode {
+	const { isPro } = usePlan();
+	const [wasProOnOpen] = useState(isPro);
+	const proMessage = wasProOnOpen
+		? "You already have all of this."
+		: "Thank you. It’s all yours now.";
+	useAnnouncement(isPro ? "You have Pro" : null);
+
+	return (
+		<Screen
+			backdrop={<Backdrop variant={useIsShortScreen() ? "faint" : "top"} />}
+			header={
+				<View style={styles.header}>
+					<IconButton icon={X} label="Close" background="background" onPress={navigateBack} />
+				</View>
+			}
+			footer={isPro ? <Button label="Continue" onPress={navigateBack} /> : <PurchaseActions />}
+		>
+			<View style={styles.heading}>
+				<Text role="heading" variant="display" isCentered>
+					{isPro ? "You have Pro" : "Leeway Pro"}
+				</Text>
+				<Text color="textSecondary" isCentered>
+					{isPro ? proMessage : "All the room you need."}
+				</Text>
+			</View>
+			<View style={styles.benefits}>
+				<ProBenefits />
+			</View>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { alignItems: "flex-end", paddingHorizontal: SPACING.screen },
+	heading: { flexGrow: 2, justifyContent: "flex-end", gap: 2, paddingBottom: SPACING.gap },
+	benefits: { flexGrow: 1 },
+});
