@@ -1,0 +1,31 @@
+import type { Lexicon } from "@/src/classification/lexicon";
+
+/** Concepts that separate a figurative or everyday use of an alarming word from a literal one. */
+export const CONTEXT_CUES: Lexicon = {
+	idiom: `is killing me, are killing me, slowly killing, it kills me, kill me now, just kill me,
+		shoot me, end me, death of me, to death, early grave, i would rather, i would sooner, would kill for,
+		going to die, could die, dying to, die of, nearly died, almost died, literally died, kill him,
+		kill her, kill you, murder, throttle, strangle him, strangle her, strangle my, dead body,
+		dead tired, dead serious, dead to me, dead horse, drop dead, caught dead, phone died, my soul,
+		slap in the face, in the gut, in the back, under the bus, hit me up, hitting on, it hit me,
+		hit the roof, twist the knife, down my neck, down my throat, my head off, my head in, up the wall,
+		in the foot, hostage, tear my hair, of my rope, of my misery, lose my mind, driving me,
+		beating myself up, pushing me to, threw a fit, tantrum, drowning in, to scream, could scream,
+		explode, out the window, out of the window, into the sun, crawl into, swallow me`,
+	exaggeration: `lol, lmao, haha, oh my god, ugh, fml, literally, i swear, one more, if i have to,
+		if i hear, embarrassment, embarrassed, cringe, mortified, boring, boredom, annoying, awkward`,
+	work: `meeting, email, inbox, deadline, shift, project, slides, spreadsheet, zoom, office, coworker,
+		colleague, client, manager, printer, rota, commute, overtime, company`,
+	household: `dishes, dishwasher, laundry, fridge, bins, chores, thermostat, roommate, neighbor, milk,
+		charger, snoring, parking, towels, leftovers, borrow, lend`,
+	socialLife: `group chat, wedding, party, brunch, weekend, gym, bridesmaid, baby shower, book club,
+		invite, trip, visit, favor, host, restaurant`,
+	request: "please, stop asking, stop telling, stop calling, stop sending, need you to, can you",
+	firstPerson: "i, me, my",
+	reflexive: "myself, my own",
+	secondPerson: "you, your",
+	thirdPerson: "he, she, him, her, his",
+	partner: "husband, wife, boyfriend, girlfriend, partner, fiance, ex",
+	everyone: "everyone, everybody, nobody, no one, anyone, anybody",
+	negation: "not, never, no",
+};
