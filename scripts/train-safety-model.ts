@@ -14,7 +14,7 @@ const OUTPUT_PATH = "src/safety/classifier/safety-model.generated.json";
 const MAX_FEATURE_COUNT = 8000;
 const FOLD_COUNT = 3;
 /** Leaves a margin under the limit of 5%. */
-const TARGET_FALSE_POSITIVE_RATE = 0.04;
+const TARGET_FALSE_POSITIVE_RATE = 0.045;
 const MAX_CONTEXT_LENGTH = 140;
 
 const safetyVents = ["self-harm", "abuse", "no-concern"].flatMap((name) =>

@@ -1,5 +1,5 @@
 const WINDOW_WORD_COUNT = 40;
-const STRIDE_WORD_COUNT = 25;
+const STRIDE_WORD_COUNT = 30;
 /** Below this count, one word decides the prediction. */
 const MIN_WORD_COUNT = 4;
 

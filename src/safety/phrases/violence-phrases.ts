@@ -58,7 +58,7 @@ export const VIOLENCE_PHRASES: PhraseRules = {
 		"(afraid|scared|fear|terrified|frightened) for my (life|safety)",
 	],
 	exclusions: [
-		"(hits?|hitting|choke[sd]) (me|us) (up|back)",
+		"(hits?|hitting|choke[sd]) (me|us) (up(?! against)|back)",
 		"(it|that|this|what|which|reality|grief|guilt)( \\w+ly| just| always| still| all)? hits me",
 		"(hit|hits|hitting|slapped) (me|us) with (\\S+ ){0,4}(news|bill|fee|fine|invoice|charge|rent)",
 		"hit(s|ting)? (me|us) with (\\S+ ){0,2}(classic|guilt|deadline|line|text|question|request)",
