@@ -1,4 +1,4 @@
-import { eraseDatabase } from "@/src/database/erase-database";
+import { deleteAllRows, vacuumDatabase } from "@/src/database/erase-database";
 import { EMPTY_DRAFT, getDraftContent } from "@/src/domain/draft";
 import type { Services } from "@/src/services/services";
 import type { ActionContext } from "./action-context";
@@ -19,9 +19,12 @@ async function deleteDataOutsideDatabase(services: Services): Promise<void> {
 export function deleteAllData(context: ActionContext): Promise<void> {
 	// Queued, so that a reconcileReminders in progress cannot schedule after cancelAll.
 	return context.queues.reminders(async () => {
-		await eraseDatabase(context.database);
-		context.draftStore.setState(getDraftContent(EMPTY_DRAFT));
-		await deleteDataOutsideDatabase(context);
+		// Queued, so that a pending updateDraft cannot store the deleted text again.
+		await context.queues.draft(async () => {
+			await context.database.write(deleteAllRows);
+			context.draftStore.setState(getDraftContent(EMPTY_DRAFT));
+		});
+		await Promise.all([deleteDataOutsideDatabase(context), vacuumDatabase(context.database)]);
 	});
 }
 

@@ -2,6 +2,7 @@ import { selectDraft, upsertDraft } from "@/src/database/draft-queries";
 import type { Session } from "@/src/database/open-database";
 import {
 	deleteUnsavedVents,
+	hasVent,
 	insertVentReplies,
 	selectVentWithReplies,
 } from "@/src/database/vent-queries";
@@ -23,10 +24,11 @@ export async function updateDraft(
 	changes: Partial<DraftContent>,
 ): Promise<void> {
 	draftStore.setState(changes);
-	if (queues.draft.pendingCount > 0) return;
-	await queues.draft(() =>
-		database.write((session) => upsertDraft(session, draftStore.getState())),
-	);
+	const content = draftStore.getState();
+	await queues.draft(async () => {
+		const isSuperseded = draftStore.getState() !== content;
+		if (!isSuperseded) await database.write((session) => upsertDraft(session, content));
+	});
 }
 
 /** Runs a transaction that reads or changes the draft row, keeping it in step with draftStore. */
@@ -73,12 +75,15 @@ export function restoreDraft(
 ): Promise<void> {
 	return writeWithDraft(context, async (session) => {
 		const { text, label } = await selectDraft(session);
+		await deleteUnsavedVents(session);
 		if (unsavedVent) await insertVentReplies(session, unsavedVent);
+		// A saved vent may have been deleted from history since clearDraft.
+		const isVentStored = draft.ventId !== null && (await hasVent(session, draft.ventId));
 		await upsertDraft(session, {
 			...draft,
 			text: appendText(draft.text, text),
 			label: label || draft.label,
-			ventId: unsavedVent?.vent.id ?? null,
+			ventId: isVentStored ? draft.ventId : null,
 		});
 	});
 }

@@ -72,7 +72,10 @@ async function createGeneration(context: ActionContext, request: GenerationReque
 
 	await context.database.write(async (session) => {
 		if (signal?.aborted) throw new RewriteError("aborted", "signal aborted before the commit");
-		const { intentChangeCount } = await selectDraft(session);
+		const { ventId, intentChangeCount } = await selectDraft(session);
+		if (generation > 1 && ventId !== vent.id) {
+			throw new ActionError("not_found", `draft.ventId changed from ${vent.id} during the request`);
+		}
 		if (generation === 1) await deleteUnsavedVents(session);
 		await insertVentReplies(session, { vent, replies });
 		await upsertDraft(session, {

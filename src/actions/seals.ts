@@ -1,4 +1,3 @@
-import { startOfMinute } from "date-fns/startOfMinute";
 import { resetDraftOfVent } from "@/src/database/draft-queries";
 import {
 	deleteSealRow,
@@ -15,6 +14,7 @@ import {
 	getPresetRecallTime,
 	getSnoozedRecallTime,
 	type Recall,
+	truncateToMinute,
 } from "@/src/domain/recall";
 import { isFinalSealState, type SealEvent, transitionSeal } from "@/src/domain/seal";
 import { getReplyText, type Vent } from "@/src/domain/vent";
@@ -50,7 +50,7 @@ async function validateCustomRecallTime(context: ActionContext, recallAt: Date):
 	const recallError = findRecallError(recallAt, context.getCurrentTime());
 	if (recallError)
 		throw new ActionError(recallError, `recallAt ${recallAt.toISOString()} is out of bounds`);
-	return startOfMinute(recallAt);
+	return truncateToMinute(recallAt);
 }
 
 /** Seals a reply, saves its vent to history and resets the draft. */

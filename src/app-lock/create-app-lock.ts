@@ -62,7 +62,11 @@ export function createAppLock({ appLifecycle, authenticator, getCurrentTime }: S
 	async function authenticateUser(): Promise<AuthenticationResult> {
 		const result = await runSystemPrompt(() => authenticator.authenticateUser());
 		// Without a passcode nobody can authenticate, and the user must not be locked out.
-		if (result !== "rejected") store.setState({ isAuthenticated: true });
+		if (result !== "rejected") {
+			// Android can report "active" after the result, and the time at the prompt must not count.
+			if (exemptionStartMs !== null) exemptionStartMs = getCurrentTime().getTime();
+			store.setState({ isAuthenticated: true });
+		}
 		return result;
 	}
 

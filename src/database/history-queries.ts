@@ -62,7 +62,7 @@ export async function selectHistoryPage(
 		.orderBy(desc(inArray(sealTable.state, ACTIVE_SEAL_STATES)), desc(sealTable.updatedAt))
 		.limit(1);
 
-	const entries = await session
+	const rows = await session
 		.select({
 			id: ventTable.id,
 			createdAt: ventTable.createdAt,
@@ -76,13 +76,13 @@ export async function selectHistoryPage(
 		.from(ventTable)
 		.where(and(buildPageCondition(cursor), ...searchConditions))
 		.orderBy(...HISTORY_ORDER)
-		.limit(PAGE_SIZE);
+		// The extra row shows whether a next page exists.
+		.limit(PAGE_SIZE + 1);
 
-	const lastEntry = entries[PAGE_SIZE - 1];
-	return {
-		entries,
-		nextCursor: lastEntry ? { id: lastEntry.id, createdAt: lastEntry.createdAt } : null,
-	};
+	const entries = rows.slice(0, PAGE_SIZE);
+	const lastEntry = entries.at(-1);
+	if (!lastEntry || rows.length <= PAGE_SIZE) return { entries, nextCursor: null };
+	return { entries, nextCursor: { id: lastEntry.id, createdAt: lastEntry.createdAt } };
 }
 
 export async function countSavedVents(session: Session): Promise<number> {

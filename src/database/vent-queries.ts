@@ -15,6 +15,10 @@ export async function selectVent(session: Session, ventId: string): Promise<Vent
 	return vent;
 }
 
+export async function hasVent(session: Session, ventId: string): Promise<boolean> {
+	return (await session.$count(ventTable, eq(ventTable.id, ventId))) > 0;
+}
+
 export async function selectReply(session: Session, replyId: string): Promise<Reply> {
 	const [reply] = await session.select().from(replyTable).where(eq(replyTable.id, replyId));
 	if (!reply) throw new ActionError("not_found", `No reply has id ${replyId}`);

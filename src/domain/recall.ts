@@ -1,5 +1,4 @@
-import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
-import { startOfMinute } from "date-fns/startOfMinute";
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 
 export const RECALL_PRESET_HOURS = [24, 48] as const;
 
@@ -24,9 +23,14 @@ export function getSnoozedRecallTime(recallAt: Date, now: Date): Date {
 	return new Date(Math.min(snoozedTime, now.getTime() + MAX_RECALL_DELAY_MS));
 }
 
+/** date-fns's startOfMinute uses local time, so it is an hour off when daylight saving ends. */
+export function truncateToMinute(date: Date): Date {
+	return new Date(Math.floor(date.getTime() / millisecondsInMinute) * millisecondsInMinute);
+}
+
 /** Inclusive bounds of a custom recall time, at the picker's minute precision. */
 export function getRecallBounds(now: Date): { minimumDate: Date; maximumDate: Date } {
-	const minuteStart = startOfMinute(now).getTime();
+	const minuteStart = truncateToMinute(now).getTime();
 	return {
 		minimumDate: new Date(minuteStart + MIN_RECALL_DELAY_MS),
 		maximumDate: new Date(minuteStart + MAX_RECALL_DELAY_MS),
@@ -36,6 +40,6 @@ export function getRecallBounds(now: Date): { minimumDate: Date; maximumDate: Da
 export function findRecallError(recallAt: Date, now: Date): RecallError | null {
 	const { minimumDate, maximumDate } = getRecallBounds(now);
 	if (recallAt < minimumDate) return "recall_too_soon";
-	if (startOfMinute(recallAt) > maximumDate) return "recall_too_late";
+	if (truncateToMinute(recallAt) > maximumDate) return "recall_too_late";
 	return null;
 }

@@ -5,7 +5,9 @@ export const MAX_QUERY_LENGTH = 200;
 
 /** Returns the distinct normalized words of text. NUL separates words because it ends a LIKE match. */
 export function extractSearchWords(text: string): string[] {
-	return [...new Set(normalizeText(text).match(/[^\s\0]+/g))];
+	// toLowerCase turns a word's last Σ into ς, which would not match inside a longer word.
+	const normalizedText = normalizeText(text).replaceAll("ς", "σ");
+	return [...new Set(normalizedText.match(/[^\s\0]+/g))];
 }
 
 export function buildSearchText(
