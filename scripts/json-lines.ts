@@ -1,4 +1,5 @@
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import { z } from "zod";
 
 /** Reads one row from each non-blank line. An error names the line and never quotes its text. */
@@ -10,6 +11,14 @@ export function readJsonLines<Row>(filePath: string, rowSchema: z.ZodType<Row>):
 			const json = line.trim();
 			return json === "" ? [] : [parseRow(json, rowSchema, `${filePath}, line ${index + 1}`)];
 		});
+}
+
+/** Reads every .jsonl file of directory, in file name order. */
+export function readJsonLinesDirectory<Row>(directory: string, rowSchema: z.ZodType<Row>): Row[] {
+	return readdirSync(directory)
+		.filter((fileName) => fileName.endsWith(".jsonl"))
+		.sort()
+		.flatMap((fileName) => readJsonLines(join(directory, fileName), rowSchema));
 }
 
 function parseRow<Row>(json: string, rowSchema: z.ZodType<Row>, location: string): Row {

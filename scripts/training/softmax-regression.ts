@@ -1,4 +1,4 @@
-import { computeSoftmax } from "@/src/classification/softmax";
+import { computeSoftmax } from "@/src/classification/vector-math";
 
 export type Sample = {
 	/** weights is the feature's row of the model: one value for each class, shared by samples. */
@@ -6,29 +6,31 @@ export type Sample = {
 	targetProbabilities: number[];
 };
 
-const EPOCH_COUNT = 20;
-const INITIAL_LEARNING_RATE = 0.3;
-const DROPOUT_RATE = 0.3;
+const EPOCH_COUNT = 8;
+const INITIAL_LEARNING_RATE = 0.5;
 
-/** Minimizes cross-entropy by stochastic gradient descent, updating the weights in place. */
+/**
+ * Minimizes cross-entropy by stochastic gradient descent, updating the weights in place. The small
+ * EPOCH_COUNT is the only regularization.
+ */
 export function fitSoftmaxRegression(samples: Sample[]): void {
 	const getRandom = createSeededRandom();
 	for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
 		const learningRate = INITIAL_LEARNING_RATE * (1 - epoch / EPOCH_COUNT);
 		for (const sample of shuffleSamples(samples, getRandom)) {
-			applyGradientStep(applyDropout(sample, getRandom), learningRate);
+			applyGradientStep(sample, learningRate);
 		}
 	}
 }
 
 function applyGradientStep({ features, targetProbabilities }: Sample, learningRate: number): void {
-	const logits = targetProbabilities.map(() => 0);
+	const logits = new Float64Array(targetProbabilities.length);
 	for (const { weights, value } of features) {
 		for (let index = 0; index < weights.length; index++) {
 			logits[index] = (logits[index] ?? 0) + value * (weights[index] ?? 0);
 		}
 	}
-	const errors = computeSoftmax(logits).map(
+	const errors = new Float64Array(computeSoftmax([...logits])).map(
 		(probability, index) => probability - (targetProbabilities[index] ?? 0),
 	);
 	for (const { weights, value } of features) {
@@ -36,13 +38,6 @@ function applyGradientStep({ features, targetProbabilities }: Sample, learningRa
 			weights[index] = (weights[index] ?? 0) - learningRate * value * (errors[index] ?? 0);
 		}
 	}
-}
-
-function applyDropout(sample: Sample, getRandom: () => number): Sample {
-	const features = sample.features
-		.filter(() => getRandom() >= DROPOUT_RATE)
-		.map(({ weights, value }) => ({ weights, value: value / (1 - DROPOUT_RATE) }));
-	return { ...sample, features };
 }
 
 function shuffleSamples(samples: Sample[], getRandom: () => number): Sample[] {

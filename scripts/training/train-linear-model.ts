@@ -1,4 +1,5 @@
-import { extractFeatures } from "@/src/classification/extract-features";
+import { countOccurrences } from "@/src/classification/count-occurrences";
+import { extractFeatures, type Feature } from "@/src/classification/extract-features";
 import { createConceptMatcher } from "@/src/classification/lexicon";
 import type { ClassifierDefinition, LinearModel } from "@/src/classification/text-classifier";
 import { quantizeMatrix } from "./quantize-matrix";
@@ -7,32 +8,62 @@ import { fitSoftmaxRegression } from "./softmax-regression";
 /** classNames lists every acceptable class of text. */
 export type TrainingExample<ClassName extends string> = { text: string; classNames: ClassName[] };
 
-/** Deterministic. The model keeps the maxFeatureCount features with the largest weights. */
+type EncodedExample = { features: Feature[]; targetProbabilities: number[] };
+
+/** Deterministic. Fits all recurring features, then refits the maxFeatureCount largest ones. */
 export function trainLinearModel<ClassName extends string>(
 	{ classNames, lexicon }: ClassifierDefinition<ClassName>,
 	examples: TrainingExample<ClassName>[],
 	maxFeatureCount: number,
 ): LinearModel {
 	const matchConcepts = createConceptMatcher(lexicon);
-	const weightsByFeature = new Map<string, Float64Array>();
-	const samples = examples.map((example) => ({
-		features: extractFeatures(example.text, matchConcepts).map(({ name, value }) => {
-			const weights = weightsByFeature.get(name) ?? new Float64Array(classNames.length);
-			weightsByFeature.set(name, weights);
-			return { weights, value };
-		}),
+	const encodedExamples = examples.map((example) => ({
+		features: extractFeatures(example.text, matchConcepts),
 		targetProbabilities: classNames.map((className) =>
 			example.classNames.includes(className) ? 1 / example.classNames.length : 0,
 		),
 	}));
-	fitSoftmaxRegression(samples);
-
-	const rows = [...weightsByFeature]
-		.map(([name, weights]) => ({ name, weights: [...weights], norm: Math.hypot(...weights) }))
-		.sort((first, second) => second.norm - first.norm)
-		.slice(0, maxFeatureCount);
+	const candidateWeights = fitWeights(encodedExamples, listRecurringFeatures(encodedExamples));
+	const selectedNames = selectLargestFeatures(candidateWeights, maxFeatureCount);
+	const weightsByFeature = fitWeights(encodedExamples, selectedNames);
 	return {
-		featureNames: rows.map(({ name }) => name).join("\n"),
-		weights: quantizeMatrix(rows.map(({ weights }) => weights)),
+		featureNames: [...weightsByFeature.keys()].join("\n"),
+		weights: quantizeMatrix([...weightsByFeature.values()].map((weights) => [...weights])),
 	};
+}
+
+function listRecurringFeatures(examples: EncodedExample[]): Set<string> {
+	const names = examples.flatMap(({ features }) => features.map(({ name }) => name));
+	const entries = [...countOccurrences(names)].filter(([, count]) => count > 1);
+	return new Set(entries.map(([name]) => name));
+}
+
+function fitWeights(
+	examples: EncodedExample[],
+	featureNames: Set<string>,
+): Map<string, Float64Array> {
+	const weightsByFeature = new Map<string, Float64Array>();
+	const samples = examples.map(({ features, targetProbabilities }) => ({
+		features: features
+			.filter(({ name }) => featureNames.has(name))
+			.map(({ name, value }) => {
+				const weights = weightsByFeature.get(name) ?? new Float64Array(targetProbabilities.length);
+				weightsByFeature.set(name, weights);
+				return { weights, value };
+			}),
+		targetProbabilities,
+	}));
+	fitSoftmaxRegression(samples);
+	return weightsByFeature;
+}
+
+function selectLargestFeatures(
+	weightsByFeature: Map<string, Float64Array>,
+	count: number,
+): Set<string> {
+	const names = [...weightsByFeature]
+		.map(([name, weights]) => ({ name, norm: Math.hypot(...weights) }))
+		.sort((first, second) => second.norm - first.norm)
+		.map(({ name }) => name);
+	return new Set(names.slice(0, count));
 }

@@ -1,4 +1,4 @@
-import { stemWord, tokenizeWords } from "./tokenize";
+import { tokenizeStems } from "./tokenize";
 
 /** Concept names, each with its comma-separated phrases. A phrase matches its inflections too. */
 export type Lexicon = Record<string, string>;
@@ -22,7 +22,7 @@ function createTrieNode(): TrieNode {
 
 function insertPhrase(root: TrieNode, phrase: string): TrieNode {
 	let node = root;
-	for (const stem of tokenizeWords(phrase).map(stemWord)) {
+	for (const stem of tokenizeStems(phrase)) {
 		const child = node.children.get(stem) ?? createTrieNode();
 		node.children.set(stem, child);
 		node = child;

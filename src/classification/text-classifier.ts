@@ -1,7 +1,7 @@
 import { extractFeatures } from "./extract-features";
 import { createConceptMatcher, type Lexicon } from "./lexicon";
 import { indexRowKeys, type QuantizedMatrix, readMatrixRow } from "./quantized-matrix";
-import { computeSoftmax } from "./softmax";
+import { addScaledVector, computeSoftmax } from "./vector-math";
 
 /** What training and inference share. A change to either field requires retraining. */
 export type ClassifierDefinition<ClassName extends string> = {
@@ -26,12 +26,11 @@ export function createTextClassifier<ClassName extends string>(
 	const rowIndexByFeature = indexRowKeys(model.featureNames);
 
 	return (text) => {
-		let logits = classNames.map(() => 0);
+		const logits = classNames.map(() => 0);
 		for (const { name, value } of extractFeatures(text, matchConcepts)) {
 			const rowIndex = rowIndexByFeature.get(name);
 			if (rowIndex === undefined) continue;
-			const weights = readMatrixRow(model.weights, rowIndex);
-			logits = logits.map((logit, index) => logit + value * (weights[index] ?? 0));
+			addScaledVector(logits, readMatrixRow(model.weights, rowIndex), value);
 		}
 		const probabilities = computeSoftmax(logits);
 		return classNames

@@ -8,6 +8,28 @@ const CONTRACTION = /^([a-z]+?)(n't|'[a-z]+)$/;
 const INFLECTION = /(?<=[a-z]{3})(?:ing|(?<!e)ed|(?<![su])s)$/;
 const STEM_ENDING = /(?<=[a-z]{3})e$|(?<=[a-z]{2}([a-z]))\1$/;
 
+/** Words that the suffix rules would miss, or merge with an unrelated word ("note" and "not"). */
+const IRREGULAR_STEMS = new Map([
+	["note", "note"],
+	["notes", "note"],
+	["news", "news"],
+	["evening", "evening"],
+	["evenings", "evening"],
+	["parenting", "parenting"],
+	["outing", "outing"],
+	["outed", "outed"],
+	["here", "here"],
+	["care", "care"],
+	["cares", "care"],
+	["feelings", "feelings"],
+	["going", "go"],
+	["goes", "go"],
+	["doing", "do"],
+	["using", "use"],
+	["used", "use"],
+	["owed", "owe"],
+]);
+
 const WORD_BY_CONTRACTION_SUFFIX = new Map([
 	["n't", "not"],
 	["'m", "am"],
@@ -29,20 +51,27 @@ export function tokenizeWords(text: string): string[] {
 	return tokens.flatMap(expandToken);
 }
 
-/** Returns the words of each sentence that has any. */
+export function tokenizeStems(text: string): string[] {
+	return tokenizeWords(text).map(stemWord);
+}
+
+/** Returns the stems of each sentence that has any. */
 export function tokenizeSentences(text: string): string[][] {
 	return text
 		.split(SENTENCE_BOUNDARY)
-		.map(tokenizeWords)
-		.filter((words) => words.length > 0);
+		.map(tokenizeStems)
+		.filter((stems) => stems.length > 0);
 }
 
 /** Gives the regular inflections of a word one stem: "invite", "invited" and "inviting". */
 export function stemWord(word: string): string {
-	return word
-		.replace(INFLECTION, "")
-		.replace(STEM_ENDING, "")
-		.replace(/(?<=[a-z]{2})i$/, "y");
+	return (
+		IRREGULAR_STEMS.get(word) ??
+		word
+			.replace(INFLECTION, "")
+			.replace(STEM_ENDING, "")
+			.replace(/(?<=[a-z]{2})i$/, "y")
+	);
 }
 
 function expandToken(token: string): string[] {

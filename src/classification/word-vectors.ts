@@ -1,13 +1,22 @@
 import { indexRowKeys, readMatrixRow } from "./quantized-matrix";
 import table from "./word-vectors.generated.json";
 
-export const WORD_VECTOR_LENGTH: number = table.vectors.columnCount;
+let rowIndexByStem: Map<string, number> | undefined;
 
-let rowIndexByWord: Map<string, number> | undefined;
+export function hasWordVector(stem: string): boolean {
+	return findRowIndex(stem) !== undefined;
+}
 
-/** Returns the GloVe vector of a token, or null if the pruned table lacks it. */
-export function findWordVector(word: string): number[] | null {
-	rowIndexByWord ??= indexRowKeys(table.words);
-	const rowIndex = rowIndexByWord.get(word);
+/**
+ * Returns the GloVe vector of stem, or null if the pruned table lacks it. The vector's norm is the
+ * stem's inverse document frequency: near 0 for "the", and 1 for a rare word.
+ */
+export function findWordVector(stem: string): number[] | null {
+	const rowIndex = findRowIndex(stem);
 	return rowIndex === undefined ? null : readMatrixRow(table.vectors, rowIndex);
+}
+
+function findRowIndex(stem: string): number | undefined {
+	rowIndexByStem ??= indexRowKeys(table.stems);
+	return rowIndexByStem.get(stem);
 }

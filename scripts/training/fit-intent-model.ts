@@ -1,0 +1,27 @@
+import type { LinearModel } from "@/src/classification/text-classifier";
+import { INTENTS, type Intent } from "@/src/domain/intent";
+import {
+	formatClassifierInput,
+	INTENT_CLASSIFIER_DEFINITION,
+} from "@/src/rewrite/intent-ranking/intent-classifier-definition";
+import { INTENT_CUES } from "@/src/rewrite/intent-ranking/intent-cues";
+import type { LabelledVent } from "./labelled-vents";
+import { type TrainingExample, trainLinearModel } from "./train-linear-model";
+
+/** Each feature adds about 36 bytes to the bundle. */
+const MAX_FEATURE_COUNT = 10_000;
+
+export function fitIntentModel(vents: LabelledVent[]): LinearModel {
+	const ventExamples = vents.map((vent) => ({
+		text: formatClassifierInput(vent),
+		classNames: vent.intents,
+	}));
+	const examples = [...ventExamples, ...INTENTS.flatMap(listCueExamples)];
+	return trainLinearModel(INTENT_CLASSIFIER_DEFINITION, examples, MAX_FEATURE_COUNT);
+}
+
+/** Each cue phrase is also an example, which improves the ranking of very short vents. */
+function listCueExamples(intent: Intent): TrainingExample<Intent>[] {
+	if (intent === "general") return [];
+	return INTENT_CUES[intent].split(",").map((text) => ({ text, classNames: [intent] }));
+}
