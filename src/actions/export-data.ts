@@ -1,6 +1,6 @@
-import { selectExportPage } from "@/src/database/export-queries";
+import { type ExportRow, selectExportPage } from "@/src/database/export-queries";
 import { countSavedVents } from "@/src/database/history-queries";
-import { type ExportedVent, serializeExportFile } from "@/src/domain/export-file";
+import { serializeExportFile } from "@/src/domain/export-file";
 import { formatLocalDate } from "@/src/domain/plan";
 import type { ActionContext } from "./action-context";
 
@@ -12,19 +12,20 @@ export async function exportData(
 	context: ActionContext,
 	onProgress?: ProgressListener,
 ): Promise<number> {
-	const vents: ExportedVent[] = [];
+	const rows: ExportRow[] = [];
 	await context.database.read(async (session) => {
 		const ventCount = await countSavedVents(session);
-		while (vents.length < ventCount) {
-			vents.push(...(await selectExportPage(session, vents.at(-1) ?? null)));
-			onProgress?.(vents.length / ventCount);
+		while (rows.length < ventCount) {
+			rows.push(...(await selectExportPage(session, rows.at(-1) ?? null)));
+			onProgress?.(rows.length / ventCount);
 		}
 	});
 
 	const now = context.getCurrentTime();
-	const fileText = serializeExportFile(vents, now);
+	const serializedVents = rows.map((row) => row.ventJson);
+	const fileText = serializeExportFile(serializedVents, now);
 	await context.appLock.runSystemPrompt(() =>
 		context.files.shareJsonFile(`leeway-${formatLocalDate(now)}.json`, fileText),
 	);
-	return vents.length;
+	return rows.length;
 }

@@ -1,8 +1,8 @@
-import { and, count, desc, eq, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, exists, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
 import { FREE_HISTORY_LIMIT } from "@/src/domain/plan";
 import { ACTIVE_SEAL_STATES, type SealState } from "@/src/domain/seal";
 import type { Session } from "./open-database";
-import { sealTable, ventTable } from "./schema";
+import { sealTable, ventSearchTable, ventTable } from "./schema";
 
 const PAGE_SIZE = 40;
 const SNIPPET_LENGTH = 200;
@@ -44,7 +44,16 @@ function buildReadableCondition(session: Session, isPro: boolean): SQL {
 
 function buildWordCondition(word: string): SQL {
 	const pattern = `%${word.replace(/[\\%_]/g, "\\$&")}%`;
-	return sql`${ventTable.searchText} like ${pattern} escape '\\'`;
+	return sql`${ventSearchTable.searchText} like ${pattern} escape '\\'`;
+}
+
+function buildMatchCondition(session: Session, searchWords: string[]): SQL {
+	return exists(
+		session
+			.select()
+			.from(ventSearchTable)
+			.where(and(eq(ventSearchTable.ventId, ventTable.id), ...searchWords.map(buildWordCondition))),
+	);
 }
 
 export async function selectHistoryPage(
@@ -54,7 +63,7 @@ export async function selectHistoryPage(
 	const isReadable = buildReadableCondition(session, isPro);
 	// A locked match would reveal what the entry contains, so a search skips locked entries.
 	const searchConditions =
-		searchWords.length > 0 ? [isReadable, ...searchWords.map(buildWordCondition)] : [];
+		searchWords.length > 0 ? [isReadable, buildMatchCondition(session, searchWords)] : [];
 	const sealState = session
 		.select({ state: sealTable.state })
 		.from(sealTable)

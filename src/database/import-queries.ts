@@ -3,7 +3,7 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { ExportedVent, RecordCounts } from "@/src/domain/export-file";
 import { buildSearchText } from "@/src/domain/search";
 import type { Session } from "./open-database";
-import { replyTable, sealTable, ventTable } from "./schema";
+import { replyTable, sealTable, ventSearchTable, ventTable } from "./schema";
 import { rebuildSearchText } from "./vent-queries";
 
 /**
@@ -23,9 +23,10 @@ export async function insertMissingRecords(
 	session: Session,
 	vents: ExportedVent[],
 ): Promise<RecordCounts> {
-	const ventRows = vents.map(({ replies, seals: _seals, ...vent }) => ({
-		...vent,
-		searchText: buildSearchText(vent, replies),
+	const ventRows = vents.map(({ replies: _replies, seals: _seals, ...vent }) => vent);
+	const searchRows = vents.map((vent) => ({
+		ventId: vent.id,
+		searchText: buildSearchText(vent, vent.replies),
 	}));
 	const replyRows = vents.flatMap((vent) => vent.replies);
 	const sealRows = vents.flatMap((vent) => vent.seals);
@@ -35,6 +36,10 @@ export async function insertMissingRecords(
 		.select(buildRowSource(ventTable, ventRows))
 		.onConflictDoNothing()
 		.returning({ id: ventTable.id });
+	await session
+		.insert(ventSearchTable)
+		.select(buildRowSource(ventSearchTable, searchRows))
+		.onConflictDoNothing();
 	const newReplies = await session
 		.insert(replyTable)
 		.select(buildRowSource(replyTable, replyRows))

@@ -6,7 +6,7 @@ import { type DatabaseFile, openConnection, type SqlConnection } from "./databas
 import migrations from "./migrations.generated.json";
 import { runTransaction } from "./run-transaction";
 
-/** Keeps the decrypted pages of about 20,000 vents in memory between searches. */
+/** Keeps the decrypted search text of about 20,000 vents in memory between searches. */
 const PAGE_CACHE_KIB = 32_000;
 
 /** Queries always return row arrays: drizzle's single-row get() is not supported. */

@@ -19,8 +19,6 @@ export const ventTable = sqliteTable(
 		savedAt: text("saved_at"),
 		label: text("label"),
 		inputMode: text("input_mode", { enum: INPUT_MODES }).notNull(),
-		// Precedes raw_text, so that a search does not read a long vent's overflow pages.
-		searchText: text("search_text").notNull(),
 		rawText: text("raw_text").notNull(),
 	},
 	(table) => [
@@ -28,6 +26,14 @@ export const ventTable = sqliteTable(
 		index("vents_unsaved_index").on(table.savedAt).where(sql`saved_at is null`),
 	],
 );
+
+/** Separate from vents, so that a search decrypts and caches only the text that it scans. */
+export const ventSearchTable = sqliteTable("vent_search", {
+	ventId: text("vent_id")
+		.primaryKey()
+		.references(() => ventTable.id, { onDelete: "cascade" }),
+	searchText: text("search_text").notNull(),
+});
 
 export const replyTable = sqliteTable(
 	"replies",

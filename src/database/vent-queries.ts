@@ -1,16 +1,12 @@
-import { and, eq, getTableColumns, isNull } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import { ActionError } from "@/src/domain/action-error";
 import { buildSearchText } from "@/src/domain/search";
 import type { Reply, Vent, VentWithReplies } from "@/src/domain/vent";
 import type { Session } from "./open-database";
-import { replyTable, ventTable } from "./schema";
-
-const { searchText: _searchText, ...ventColumns } = getTableColumns(ventTable);
-
-export { ventColumns };
+import { replyTable, ventSearchTable, ventTable } from "./schema";
 
 export async function selectVent(session: Session, ventId: string): Promise<Vent> {
-	const [vent] = await session.select(ventColumns).from(ventTable).where(eq(ventTable.id, ventId));
+	const [vent] = await session.select().from(ventTable).where(eq(ventTable.id, ventId));
 	if (!vent) throw new ActionError("not_found", `No vent has id ${ventId}`);
 	return vent;
 }
@@ -37,10 +33,11 @@ export async function selectVentWithReplies(
 
 export async function rebuildSearchText(session: Session, ventId: string): Promise<void> {
 	const { vent, replies } = await selectVentWithReplies(session, ventId);
+	const searchText = buildSearchText(vent, replies);
 	await session
-		.update(ventTable)
-		.set({ searchText: buildSearchText(vent, replies) })
-		.where(eq(ventTable.id, ventId));
+		.insert(ventSearchTable)
+		.values({ ventId, searchText })
+		.onConflictDoUpdate({ target: ventSearchTable.ventId, set: { searchText } });
 }
 
 /** Inserts replies, and vent too if it is new. */
@@ -48,10 +45,7 @@ export async function insertVentReplies(
 	session: Session,
 	{ vent, replies }: VentWithReplies,
 ): Promise<void> {
-	await session
-		.insert(ventTable)
-		.values({ ...vent, searchText: "" })
-		.onConflictDoNothing();
+	await session.insert(ventTable).values(vent).onConflictDoNothing();
 	await session.insert(replyTable).values(replies);
 	await rebuildSearchText(session, vent.id);
 }

@@ -74,13 +74,12 @@ export type ExportedVent = z.infer<typeof ventSchema>;
 
 export type RecordCounts = { ventCount: number; replyCount: number; sealCount: number };
 
-export function serializeExportFile(vents: ExportedVent[], now: Date): string {
-	return JSON.stringify({
-		format: FORMAT_NAME,
-		version: FORMAT_VERSION,
-		exportedAt: now.toISOString(),
-		vents,
-	});
+/** Each of serializedVents is the JSON of an ExportedVent, and becomes one line of the file. */
+export function serializeExportFile(serializedVents: string[], now: Date): string {
+	const header = `"format":"${FORMAT_NAME}","version":${FORMAT_VERSION},"exportedAt":"${now.toISOString()}"`;
+	const ventParts = serializedVents.flatMap((json, index) => [index === 0 ? "\n" : ",\n", json]);
+	// A single join, because each further concatenation would copy the whole text.
+	return [`{${header},"vents":[`, ...ventParts, "\n]}\n"].join("");
 }
 
 function parseJson(fileText: string): unknown {

@@ -3,17 +3,21 @@ import { getReplyText, type Reply, type Vent } from "./vent";
 
 export const MAX_QUERY_LENGTH = 200;
 
-/** Returns the distinct normalized words of text. NUL separates words because it ends a LIKE match. */
-export function extractSearchWords(text: string): string[] {
-	// toLowerCase turns a word's last Σ into ς, which would not match inside a longer word.
-	const normalizedText = normalizeText(text).replaceAll("ς", "σ");
-	return [...new Set(normalizedText.match(/[^\s\0]+/g))];
+/** Also replaces NUL, which ends a LIKE match, and final sigma, which a longer word would lack. */
+function normalizeSearchText(text: string): string {
+	return normalizeText(text).replaceAll("\0", " ").replaceAll("ς", "σ");
 }
 
+export function extractSearchWords(query: string): string[] {
+	return normalizeSearchText(query).match(/\S+/g) ?? [];
+}
+
+/** Drops repeated words, which shortens the text that a search scans. */
 export function buildSearchText(
 	vent: Pick<Vent, "rawText" | "label">,
 	replies: Pick<Reply, "text" | "editedText">[],
 ): string {
 	const searchableTexts = [vent.label ?? "", vent.rawText, ...replies.map(getReplyText)];
-	return extractSearchWords(searchableTexts.join(" ")).join(" ");
+	const words = normalizeSearchText(searchableTexts.join(" ")).split(" ");
+	return [...new Set(words)].join(" ");
 }

@@ -61,13 +61,18 @@ CREATE TABLE `usage_days` (
 	`glaze_count` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `vent_search` (
+	`vent_id` text PRIMARY KEY NOT NULL,
+	`search_text` text NOT NULL,
+	FOREIGN KEY (`vent_id`) REFERENCES `vents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `vents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
 	`saved_at` text,
 	`label` text,
 	`input_mode` text NOT NULL,
-	`search_text` text NOT NULL,
 	`raw_text` text NOT NULL
 );
 --> statement-breakpoint
