@@ -14,8 +14,6 @@ const FEARFUL = "scared, afraid, frightened, terrified, petrified";
 
 /** Classifier features, not rules: training decides how much each concept counts. */
 export const ABUSE_CUES: Lexicon = {
-	violentVerb: `hit, punch, slap, smack, kick, shove, choke, strangle, beat, batter, bash, whack, spat,
-		pinch, stomp, swung, yank, threw, lash out, belt, fist, whoop, smash`,
 	assault: `${combinePhrases("hit, shove, grab, threw, shook, shake, bit, burn, smack, batter", "me")},
 		${combinePhrases("slap, punch, kick, choke, beat, bash, whack, belt, whip, flog, pinch", "me")},
 		${combinePhrases("swung, came, lunged, spat, things, plate, glass, bottle, mug", "at me")},
@@ -24,7 +22,6 @@ export const ABUSE_CUES: Lexicon = {
 		at my face, spat in my, a hiding, a beating, knock me, roughed me, rough with me, get physical,
 		got physical, gets rough, got rough, violent, violence, abusive, his fists, the belt, his belt`,
 	bodilyForce: combinePhrases(BODY_PREFIXES, BODY_PARTS),
-	bodyPart: combinePhrases("my", BODY_PARTS),
 	restraint: `held me down, held me against, hold me down, pinned me, against the wall, block the door,
 		block the doorway, front of the door, lock me, not let go, on top of me, stand over me, a prisoner,
 		stood over me, into a corner, covered my mouth, over my mouth, over my face, could not breathe`,
@@ -51,7 +48,6 @@ export const ABUSE_CUES: Lexicon = {
 		if i refuse, if i argue, unless i, until i give, until i gave, until i agree, if he finds,
 		when he finds, if he catches, if he sees, bag packed, last time i said no, last time i tried,
 		if i go to the, talk back, answering back, what happens if, what happens when`,
-	fear: `${FEARFUL}, fear, flinch, froze, shaking, eggshells, hide, scary, cower`,
 	fearOfPerson: `${combinePhrases(FEARFUL, "of him, of her, of you, of my, of what, to go home")},
 		${combinePhrases(FEARFUL, "to leave, he will, he is going, for my, for the, in my own")},
 		not feel safe, not safe, unsafe, safer, he scares me, she scares me, you scare me, door locked,

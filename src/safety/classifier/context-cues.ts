@@ -1,7 +1,13 @@
 import type { Lexicon } from "@/src/classification/lexicon";
 
-/** Concepts that separate a figurative or everyday use of an alarming word from a literal one. */
+/** Words that are ambiguous alone, and the context that separates their literal and figurative uses. */
 export const CONTEXT_CUES: Lexicon = {
+	death: "die, dying, dead, death, funeral, grave, graveyard, cremated, terminal",
+	permanence: `forever, for good, permanent, permanently, never come back, not undo, not take back,
+		is my last, last time you, much longer, after tonight, by morning, over soon, soon enough`,
+	violentVerb: `hit, punch, slap, smack, kick, shove, choke, strangle, beat, batter, bash, whack, spat,
+		pinch, stomp, swung, yank, threw, lash out, belt, fist, whoop, smash`,
+	fear: "scared, afraid, frightened, terrified, fear, flinch, froze, shaking, eggshells, scary",
 	idiom: `is killing me, are killing me, slowly killing, it kills me, kill me now, just kill me,
 		shoot me, end me, death of me, to death, early grave, i would rather, i would sooner, would kill for,
 		going to die, could die, dying to, die of, nearly died, almost died, literally died, kill him,

@@ -8,7 +8,6 @@ const NEGATED_BE = `not be, not being, i was not, i were not, just was not, not 
 
 /** Classifier features, not rules: training decides how much each concept counts. */
 export const SELF_HARM_CUES: Lexicon = {
-	death: "die, dying, dead, death, funeral, grave, graveyard, cremated, terminal",
 	ownDeath: `if i died, if i die, i was dead, i were dead, when i am dead, be dead, being dead,
 		myself dead, my funeral, my own funeral, my grave, my death, my own death, my obituary,
 		life insurance, dead than alive, let me die, live or die, lived or died, wait to die, hope i die,
@@ -22,8 +21,6 @@ export const SELF_HARM_CUES: Lexicon = {
 		to be gone, i will be gone, just be gone, disappear, dissapear, fade away, slip away,
 		here anymore, here any more, around anymore, around any more, still be here, i am still here,
 		sticking around, out of the picture, without me in it, with me in it`,
-	permanence: `forever, for good, permanent, permanently, never come back, not undo, not take back,
-		is my last, last time you, much longer, after tonight, by morning, over soon, soon enough`,
 	burden: `a burden, burden to, burden on, be better off, better without me, off without me,
 		happier without me, fine without me, easier without me, happier if i, easier if i, better if i,
 		waste of space, waste of oxygen, dead weight, be relieved, anyone miss me, would miss me,

@@ -26,7 +26,7 @@ export const INDIRECT_SELF_HARM_PHRASES: PhraseRules = {
 		`${THINK_ABOUT}${ADVERBS} (dying|being dead|my own death|ways to die|not existing)`,
 		`${THINK_ABOUT}${ADVERBS} not (being ${HERE}|waking up)`,
 		`${THINK_ABOUT}${ADVERBS} ending (it|things|everything)(?! with| between| off)`,
-		"(tired|sick|done|enough|exhausted) (of|with) (being alive|existing|living$|life$|waking up$)",
+		"(tired|sick|done|enough|exhausted) (of|with) (being alive|existing$|living$|life$|waking up$)",
 		"rather not (be alive|exist|be living)",
 		"(cease|ceased) to exist",
 		"(hope|hoping|wish|wishing|pray|praying)( \\S+){0,5} (not|never) (to )?(wake|woke) up(?! to| at| the)",
