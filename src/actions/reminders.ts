@@ -12,9 +12,23 @@ function findUnreferencedIds(notificationIds: string[], seals: Seal[]): string[]
 	return notificationIds.filter((id) => !referencedIds.has(id));
 }
 
-async function scheduleReminder({ database, reminders }: ActionContext, seal: Seal): Promise<void> {
-	const notificationId = await reminders.schedule(new Date(seal.recallAt), REMINDER_BODY, seal.id);
-	await database.write((session) => updateNotificationId(session, seal, notificationId));
+/** Returns the outcome for each seal. One transaction stores the ids, as each commit syncs the disk. */
+async function scheduleReminders(
+	{ database, reminders }: ActionContext,
+	seals: Seal[],
+): Promise<PromiseSettledResult<Seal>[]> {
+	const results = await Promise.allSettled(
+		seals.map(async (seal) => ({
+			...seal,
+			notificationId: await reminders.schedule(new Date(seal.recallAt), REMINDER_BODY, seal.id),
+		})),
+	);
+	await database.write(async (session) => {
+		for (const result of results) {
+			if (result.status === "fulfilled") await updateNotificationId(session, result.value);
+		}
+	});
+	return results;
 }
 
 async function synchronizeNotifications(context: ActionContext): Promise<ReminderStatus> {
@@ -40,9 +54,7 @@ async function synchronizeNotifications(context: ActionContext): Promise<Reminde
 
 	const cancelResults = await Promise.allSettled(obsoleteIds.map((id) => reminders.cancel(id)));
 	if (!isPermitted) return "permission_missing";
-	const scheduleResults = await Promise.allSettled(
-		unscheduledSeals.map((seal) => scheduleReminder(context, seal)),
-	);
+	const scheduleResults = await scheduleReminders(context, unscheduledSeals);
 	const hasFailure = [...cancelResults, ...scheduleResults].some(
 		(result) => result.status === "rejected",
 	);

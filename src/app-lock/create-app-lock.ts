@@ -5,7 +5,7 @@ import type { Services } from "@/src/services/services";
 /** A share sheet can lead into another app, so a prompt's exemption from locking expires. */
 const PROMPT_EXEMPTION_TIMEOUT_MS = 2 * 60_000;
 
-export type AppLockState = {
+type AppLockState = {
 	/** True if the user has authenticated since launch or since last leaving the app. */
 	isAuthenticated: boolean;
 	/** "inactive" covers the app switcher and system prompts. */

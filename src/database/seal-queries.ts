@@ -49,14 +49,10 @@ export async function updateSeal(session: Session, seal: Seal): Promise<void> {
 }
 
 /** Does nothing if the seal was snoozed or finished while its notification was being scheduled. */
-export async function updateNotificationId(
-	session: Session,
-	seal: Seal,
-	notificationId: string,
-): Promise<void> {
+export async function updateNotificationId(session: Session, seal: Seal): Promise<void> {
 	await session
 		.update(sealTable)
-		.set({ notificationId })
+		.set({ notificationId: seal.notificationId })
 		.where(
 			and(
 				eq(sealTable.id, seal.id),

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/v4";
 import { ActionError } from "./action-error";
 import { ENGINE_IDS } from "./engine";
 import { INTENTS } from "./intent";
