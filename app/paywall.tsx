@@ -16,6 +16,7 @@ import { SPACING } from "@/theme/layout";
 
 export default function PaywallScreen(): ReactNode {
 	const { isPro } = usePlan();
+	const isShortScreen = useIsShortScreen();
 	const [wasProOnOpen] = useState(isPro);
 	const proMessage = wasProOnOpen
 		? "You already have all of this."
@@ -24,7 +25,7 @@ export default function PaywallScreen(): ReactNode {
 
 	return (
 		<Screen
-			backdrop={<Backdrop variant={useIsShortScreen() ? "faint" : "top"} />}
+			backdrop={<Backdrop variant={isShortScreen ? "faint" : "top"} />}
 			header={
 				<View style={styles.header}>
 					<IconButton icon={X} label="Close" background="background" onPress={navigateBack} />
@@ -32,23 +33,22 @@ export default function PaywallScreen(): ReactNode {
 			}
 			footer={isPro ? <Button label="Continue" onPress={navigateBack} /> : <PurchaseActions />}
 		>
+			<View style={styles.gradientSpace} />
 			<View style={styles.heading}>
-				<Text role="heading" variant="display" isCentered>
+				<Text role="heading" variant={isShortScreen ? "title" : "display"} isCentered>
 					{isPro ? "You have Pro" : "Leeway Pro"}
 				</Text>
 				<Text color="textSecondary" isCentered>
 					{isPro ? proMessage : "All the room you need."}
 				</Text>
 			</View>
-			<View style={styles.benefits}>
-				<ProBenefits />
-			</View>
+			<ProBenefits />
 		</Screen>
 	);
 }
 
 const styles = StyleSheet.create({
 	header: { alignItems: "flex-end", paddingHorizontal: SPACING.screen },
-	heading: { flexGrow: 2, justifyContent: "flex-end", gap: 2, paddingBottom: SPACING.gap },
-	benefits: { flexGrow: 1 },
+	gradientSpace: { flexGrow: 1, maxHeight: 150, marginBottom: -SPACING.gap },
+	heading: { gap: 2, paddingBottom: SPACING.small },
 });

@@ -1,12 +1,18 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, useTheme } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
 import { COLORS, type ColorScheme } from "./colors";
 import { FONT_FAMILIES } from "./typography";
 
-export function createPaperTheme(scheme: ColorScheme, isMotionReduced: boolean): MD3Theme {
-	const baseTheme = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
+// Paper's Babel plugin bundles the whole library for an import statement that names a theme.
+type PaperTheme = import("react-native-paper").MD3Theme;
+
+export function usePaperTheme(scheme: ColorScheme): PaperTheme {
+	const baseTheme = useTheme();
+	const isMotionReduced = useReducedMotion();
 	const colors = COLORS[scheme];
 	return {
 		...baseTheme,
+		dark: scheme === "dark",
 		animation: { scale: isMotionReduced ? 0 : 1 },
 		fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, fontWeight: undefined } }),
 		colors: {

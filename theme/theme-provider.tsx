@@ -4,18 +4,18 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
-import { useReducedMotion } from "react-native-reanimated";
 import type { AppearancePreference } from "@/src/domain/settings";
 import { COLORS } from "./colors";
-import { createPaperTheme } from "./paper-theme";
+import { usePaperTheme } from "./paper-theme";
 import { ColorSchemeContext } from "./theme-context";
 
 type Props = { appearance: AppearancePreference; children: ReactNode };
 
 export function ThemeProvider({ appearance, children }: Props): ReactNode {
 	const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
-	const isMotionReduced = useReducedMotion();
+
 	const scheme = appearance === "system" ? systemScheme : appearance;
+	const paperTheme = usePaperTheme(scheme);
 	const { background } = COLORS[scheme];
 	const navigationTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
 
@@ -25,7 +25,7 @@ export function ThemeProvider({ appearance, children }: Props): ReactNode {
 
 	return (
 		<ColorSchemeContext value={scheme}>
-			<PaperThemeProvider theme={createPaperTheme(scheme, isMotionReduced)}>
+			<PaperThemeProvider theme={paperTheme}>
 				<NavigationThemeProvider
 					value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background } }}
 				>

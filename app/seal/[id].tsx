@@ -29,7 +29,7 @@ export default function SealScreen(): ReactNode {
 			header={
 				<ScreenHeader
 					title={seal.label ?? "Sealed reply"}
-					action={
+					iconButton={
 						<IconButton
 							icon={Trash}
 							label="Delete seal"

@@ -36,7 +36,7 @@ export function Composer(): ReactNode {
 				<TextInput
 					ref={inputRef}
 					aria-label="Your vent"
-					placeholder={"Say it the way you really feel it. They’ll never see this part."}
+					placeholder="Say it the way you really feel it. They’ll never see this part."
 					variant="composer"
 					multiline
 					value={draft.text}
@@ -50,12 +50,10 @@ export function Composer(): ReactNode {
 				{inputError && inputError !== "empty" && (
 					<ErrorText message={ACTION_ERROR_MESSAGES[inputError]} />
 				)}
-				{!isCompact && (
-					<Row wraps>
-						{draft.text === "" && <StarterChips onSelect={(text) => updateDraft({ text })} />}
-						<DraftChips hasText={draft.text !== ""} />
-					</Row>
+				{!isCompact && draft.text === "" && (
+					<StarterChips onSelect={(text) => updateDraft({ text })} />
 				)}
+				{!isCompact && <DraftChips hasText={draft.text !== ""} />}
 				<Row wraps justify="space-between">
 					<PrivacyIndicator />
 					<CharacterCounter text={draft.text} maxLength={MAX_VENT_LENGTH} />

@@ -3,6 +3,7 @@ import Eraser from "lucide-react-native/icons/eraser";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
 import { Chip } from "@/components/ui/chip";
+import { Row } from "@/components/ui/row";
 import { useShowSnackbar } from "@/contexts/snackbar-context";
 import { useDraftReplies } from "@/hooks/preloaded-queries";
 import { useAction } from "@/hooks/use-action";
@@ -21,7 +22,7 @@ export function DraftChips({ hasText }: { hasText: boolean }): ReactNode {
 	});
 
 	return (
-		<>
+		<Row wraps>
 			{hasReplies && (
 				<Chip
 					icon={MessageCircle}
@@ -39,6 +40,6 @@ export function DraftChips({ hasText }: { hasText: boolean }): ReactNode {
 					onPress={clear.run}
 				/>
 			)}
-		</>
+		</Row>
 	);
 }

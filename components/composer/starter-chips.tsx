@@ -3,8 +3,13 @@ import Briefcase from "lucide-react-native/icons/briefcase";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
+import { Row } from "@/components/ui/row";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+import { SPACING } from "@/theme/layout";
 
+const CHIP_GAP = 6;
 const STARTERS = [
 	{
 		icon: CalendarX,
@@ -25,14 +30,35 @@ const STARTERS = [
 ];
 
 export function StarterChips({ onSelect }: { onSelect: (text: string) => void }): ReactNode {
-	return STARTERS.map(({ icon, label, text }) => (
+	const isShortScreen = useIsShortScreen();
+	const chips = STARTERS.map(({ icon, label, text }) => (
 		<Chip
 			key={label}
 			icon={icon}
 			label={label}
 			background="surfaceRaised"
 			weight="medium"
+			isDense
 			onPress={() => onSelect(text)}
 		/>
 	));
+	return (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			style={styles.scrollView}
+		>
+			<View style={[styles.rows, isShortScreen && styles.singleRow]}>
+				<Row gap={CHIP_GAP}>{chips.slice(0, 2)}</Row>
+				<Row gap={CHIP_GAP}>{chips.slice(2)}</Row>
+			</View>
+		</ScrollView>
+	);
 }
+
+const styles = StyleSheet.create({
+	scrollView: { flexGrow: 0, marginHorizontal: -SPACING.card },
+	rows: { paddingHorizontal: SPACING.card },
+	singleRow: { flexDirection: "row", gap: CHIP_GAP },
+});

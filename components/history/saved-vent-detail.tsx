@@ -24,7 +24,7 @@ export function SavedVentDetail({ vent, replies, seals }: SavedVent): ReactNode 
 			header={
 				<ScreenHeader
 					title={vent.label ?? "Your vent"}
-					action={
+					iconButton={
 						<IconButton
 							icon={Trash}
 							label="Delete vent"

@@ -8,6 +8,7 @@ import { Screen } from "@/components/ui/screen";
 import { StatusMessage } from "@/components/ui/status-message";
 import { useShowSnackbar } from "@/contexts/snackbar-context";
 import { useAction } from "@/hooks/use-action";
+import { useExitOnBackButton } from "@/hooks/use-back-button";
 import { unlockApp } from "@/src/actions/app-lock";
 import { ColorSchemeContext } from "@/theme/theme-context";
 
@@ -19,6 +20,7 @@ export function LockScreen({ isInBackground }: { isInBackground: boolean }): Rea
 				showSnackbar({ message: "App lock is off, because this phone no longer has a passcode." });
 		},
 	});
+	useExitOnBackButton();
 	const promptForUnlock = useEffectEvent(() => unlock.run());
 
 	useEffect(() => {

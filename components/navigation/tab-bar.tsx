@@ -4,7 +4,7 @@ import Orbit from "lucide-react-native/icons/orbit";
 import Settings2 from "lucide-react-native/icons/settings-2";
 import Wind from "lucide-react-native/icons/wind";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Badge } from "react-native-paper";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -14,6 +14,9 @@ import { playHaptic } from "@/src/services/haptics";
 import { SPACING } from "@/theme/layout";
 import { createStyleHook } from "@/theme/theme-context";
 import { FONT_FAMILIES } from "@/theme/typography";
+
+/** VoiceOver has no trait for the "tab" role. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const TABS = [
 	{ routeName: "index", title: "Vent", icon: Wind },
@@ -43,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 				return (
 					<Touchable
 						key={routeName}
-						role="tab"
+						role={TAB_ROLE}
 						aria-label={hasBadge ? `${title}, ${dueCount} due` : title}
 						aria-selected={isSelected}
 						onPress={() => selectTab(routeName)}

@@ -13,5 +13,5 @@ export function formatPricePeriod({ unit, count }: BillingPeriod): string {
 
 export function formatRenewalTerms(period: BillingPeriod): string {
 	const frequency = period.count === 1 ? PERIOD_ADVERBS[period.unit] : formatPricePeriod(period);
-	return `Renews automatically ${frequency} until you cancel in ${STORE_NAME}.`;
+	return `Auto-renews ${frequency} until you cancel in ${STORE_NAME}.`;
 }

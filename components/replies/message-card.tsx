@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import Pencil from "lucide-react-native/icons/pencil";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
@@ -33,7 +33,7 @@ export function MessageCard({ tier, text, onEdit, onUse }: Props): ReactNode {
 	}
 
 	return (
-		<TierCard tier={tier}>
+		<TierCard tier={tier} isOutlined={edit !== null}>
 			{edit ? (
 				<TextInput
 					aria-label={`${title} reply text`}
@@ -50,7 +50,7 @@ export function MessageCard({ tier, text, onEdit, onUse }: Props): ReactNode {
 			) : (
 				<Text onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}>{text}</Text>
 			)}
-			<Row style={styles.actions}>
+			<Row gap={0}>
 				<Row wraps style={styles.sendButtons}>
 					<SendButtons
 						tier={tier}
@@ -58,29 +58,32 @@ export function MessageCard({ tier, text, onEdit, onUse }: Props): ReactNode {
 						onUse={onUse}
 					/>
 				</Row>
-				{edit ? (
-					<IconButton
-						icon={Check}
-						label={`Finish editing ${title} reply`}
-						color={tier}
-						background="transparent"
-						onPress={() => setEdit(null)}
-					/>
-				) : (
-					<IconButton
-						icon={Pencil}
-						label={`Edit ${title} reply`}
-						color="textSecondary"
-						background="transparent"
-						onPress={startEditing}
-					/>
-				)}
+				<View style={styles.editButton}>
+					{edit ? (
+						<IconButton
+							icon={Check}
+							label={`Finish editing ${title} reply`}
+							color={tier}
+							background="transparent"
+							onPress={() => setEdit(null)}
+						/>
+					) : (
+						<IconButton
+							icon={Pencil}
+							label={`Edit ${title} reply`}
+							color="textSecondary"
+							background="transparent"
+							onPress={startEditing}
+						/>
+					)}
+				</View>
 			</Row>
 		</TierCard>
 	);
 }
 
 const styles = StyleSheet.create({
-	actions: { marginRight: -SPACING.gap },
+	// Aligns the icon, not its touch target, with the text's edge.
+	editButton: { marginRight: -SPACING.gap },
 	sendButtons: { flex: 1 },
 });

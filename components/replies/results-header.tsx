@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { HeaderButton, ScreenHeader } from "@/components/ui/screen-header";
+import { ScreenHeader } from "@/components/ui/screen-header";
 
 export function ResultsHeader({
 	label,
@@ -8,10 +8,5 @@ export function ResultsHeader({
 	label: string | null;
 	onDone?: () => void;
 }): ReactNode {
-	return (
-		<ScreenHeader
-			title={label ? `For ${label}` : "Your replies"}
-			action={onDone && <HeaderButton label="Done" onPress={onDone} />}
-		/>
-	);
+	return <ScreenHeader title={label ? `For ${label}` : "Your replies"} onDone={onDone} />;
 }

@@ -31,7 +31,7 @@ function TierGradient(): ReactNode {
 	const gradientId = useId();
 	return (
 		<View aria-hidden style={StyleSheet.absoluteFill}>
-			<Svg width="100%" height="100%">
+			<Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
 				<Defs>
 					<LinearGradient id={gradientId}>
 						<Stop offset={0} stopColor={colors.coldTint} />
@@ -39,7 +39,7 @@ function TierGradient(): ReactNode {
 						<Stop offset={1} stopColor={colors.warmTint} />
 					</LinearGradient>
 				</Defs>
-				<Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+				<Rect width={100} height={100} fill={`url(#${gradientId})`} />
 			</Svg>
 		</View>
 	);

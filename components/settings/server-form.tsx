@@ -52,7 +52,7 @@ export function ServerForm({ savedConfig }: { savedConfig: ServerConfig | null }
 	return (
 		<Screen
 			header={
-				<ScreenHeader title="Your own server" action={savedConfig && <RemoveServerButton />} />
+				<ScreenHeader title="Your own server" iconButton={savedConfig && <RemoveServerButton />} />
 			}
 			footer={
 				<>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { RADII, SPACING } from "@/theme/layout";
 import { Card } from "./card";
@@ -10,6 +10,9 @@ import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
 import { Row } from "./row";
 import { Text } from "./text";
+
+/** With less room than this beside it, the action moves below the text. */
+const MIN_SUMMARY_WIDTH = 160;
 
 export type BannerContent = { icon: LucideIcon; title: string; description: string };
 
@@ -30,22 +33,28 @@ export function Banner({
 	isTinted,
 	isAnnounced = true,
 }: Props): ReactNode {
+	const { fontScale } = useWindowDimensions();
 	useAnnouncement(isAnnounced ? `${title}. ${description}` : null);
 	return (
 		<Card
 			background={isTinted ? "neutralTint" : "surface"}
 			style={[styles.banner, onDismiss && styles.dismissible]}
 		>
-			<Icon icon={icon} color={isTinted ? "neutral" : "text"} />
 			<Row wraps style={styles.content}>
-				<View style={styles.message}>
-					<Text variant="secondary" weight="semibold">
-						{title}
-					</Text>
-					<Text variant="caption" color="textSecondary">
-						{description}
-					</Text>
-				</View>
+				<Row
+					gap={SPACING.gap}
+					style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+				>
+					<Icon icon={icon} color={isTinted ? "neutral" : "text"} />
+					<View style={styles.message}>
+						<Text variant="secondary" weight="semibold">
+							{title}
+						</Text>
+						<Text variant="caption" color="textSecondary">
+							{description}
+						</Text>
+					</View>
+				</Row>
 				{action && <Chip {...action} background="primary" color="onPrimary" />}
 			</Row>
 			{onDismiss && (
@@ -65,7 +74,7 @@ const styles = StyleSheet.create({
 	banner: {
 		flexDirection: "row",
 		alignItems: "center",
-		gap: SPACING.gap,
+		gap: 0,
 		minHeight: 64,
 		paddingLeft: 16,
 		paddingRight: 14,
@@ -73,6 +82,7 @@ const styles = StyleSheet.create({
 		borderRadius: RADII.row,
 	},
 	dismissible: { paddingRight: SPACING.tiny },
-	content: { flex: 1, rowGap: 2 },
-	message: { flexGrow: 1, flexShrink: 1 },
+	content: { flex: 1, justifyContent: "flex-end", rowGap: 2 },
+	summary: { flexGrow: 1, flexShrink: 1 },
+	message: { flex: 1, paddingVertical: 2 },
 });

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import type { ColorName } from "@/theme/colors";
 import { RADII, SIZES, SPACING } from "@/theme/layout";
 import { useColors } from "@/theme/theme-context";
@@ -55,10 +56,12 @@ export function Button({
 
 /** Lays buttons out side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+	// A small phone fits two buttons only if the one with the longer label may take more width.
+	const minWidth = useIsShortScreen() ? "38%" : "46%";
 	return (
 		<View style={styles.row}>
 			{Children.map(children, (child) => (
-				<View style={styles.rowItem}>{child}</View>
+				<View style={[styles.rowItem, { minWidth }]}>{child}</View>
 			))}
 		</View>
 	);
@@ -76,5 +79,5 @@ const styles = StyleSheet.create({
 		borderRadius: RADII.card,
 	},
 	row: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-	rowItem: { flexGrow: 1, minWidth: "38%", maxWidth: "100%" },
+	rowItem: { flexGrow: 1, maxWidth: "100%" },
 });

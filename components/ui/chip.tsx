@@ -18,6 +18,7 @@ type Props = {
 	color?: ColorName;
 	background?: ColorName;
 	weight?: FontWeight;
+	isDense?: boolean;
 	/** Makes the chip a radio button. */
 	isSelected?: boolean;
 };
@@ -31,6 +32,7 @@ export function Chip({
 	color = "text",
 	background = "surface",
 	weight = "semibold",
+	isDense,
 	isSelected,
 }: Props): ReactNode {
 	const colors = useColors();
@@ -43,7 +45,13 @@ export function Chip({
 			onPress={() => onPress()}
 			style={styles.target}
 		>
-			<View style={[styles.pill, { backgroundColor: colors[isSelected ? "primary" : background] }]}>
+			<View
+				style={[
+					styles.pill,
+					isDense && styles.densePill,
+					{ backgroundColor: colors[isSelected ? "primary" : background] },
+				]}
+			>
 				{icon && <Icon icon={icon} color={foreground} size={SIZES.smallIcon} />}
 				<Text variant="control" weight={weight} color={foreground}>
 					{label}
@@ -58,10 +66,11 @@ const styles = StyleSheet.create({
 	pill: {
 		flexDirection: "row",
 		alignItems: "center",
-		gap: 6,
+		gap: 5,
 		minHeight: SIZES.chip,
-		paddingHorizontal: SPACING.gap,
+		paddingHorizontal: 13,
 		paddingVertical: SPACING.tiny,
 		borderRadius: RADII.card,
 	},
+	densePill: { paddingHorizontal: 11 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { Dialog } from "react-native-paper";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { RADII, SPACING } from "@/theme/layout";
@@ -28,6 +28,8 @@ export function ConfirmDialog({
 	onClose,
 }: Props): ReactNode {
 	const styles = useStyles();
+	// On iOS, Paper would resolve a percentage against the dialog's own height.
+	const maxHeight = useWindowDimensions().height * 0.85;
 	useAnnouncement(title);
 
 	function handleConfirm(): void {
@@ -37,7 +39,7 @@ export function ConfirmDialog({
 
 	return (
 		<Overlay>
-			<Dialog visible onDismiss={onClose} style={styles.dialog}>
+			<Dialog visible onDismiss={onClose} style={[styles.dialog, { maxHeight }]}>
 				<ScrollView
 					role="alertdialog"
 					aria-label={title}
@@ -66,7 +68,6 @@ export function ConfirmDialog({
 
 const useStyles = createStyleHook((colors) => ({
 	dialog: {
-		maxHeight: "85%",
 		marginHorizontal: SPACING.screen,
 		borderRadius: RADII.sheet,
 		borderWidth: 1,

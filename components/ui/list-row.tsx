@@ -32,7 +32,7 @@ export function ListRow({
 	return (
 		<Row gap={SPACING.gap} style={styles.row}>
 			{icon && <Icon icon={icon} color={color} />}
-			<Row gap={SPACING.tiny} style={styles.fill}>
+			<Row gap={detail ? SPACING.tiny : SPACING.gap} style={styles.fill}>
 				<Row wraps justify="space-between" style={styles.fill}>
 					<View style={styles.message}>
 						<Text color={color}>{title}</Text>

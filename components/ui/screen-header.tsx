@@ -9,8 +9,13 @@ import { Row } from "./row";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-export function ScreenHeader({ title, action }: { title: string; action?: ReactNode }): ReactNode {
-	const sideStyle = { minWidth: action ? 76 : SIZES.touchTarget };
+const DONE_BUTTON_WIDTH = 76;
+
+type Props = { title: string; iconButton?: ReactNode; onDone?: () => void };
+
+export function ScreenHeader({ title, iconButton, onDone }: Props): ReactNode {
+	// Equal sides keep the title centered.
+	const sideStyle = { minWidth: onDone ? DONE_BUTTON_WIDTH : SIZES.touchTarget };
 	return (
 		<Row style={styles.header}>
 			<View style={[styles.start, sideStyle]}>
@@ -26,28 +31,24 @@ export function ScreenHeader({ title, action }: { title: string; action?: ReactN
 			>
 				{title}
 			</Text>
-			<View style={[styles.end, sideStyle]}>{action}</View>
+			<View style={[styles.end, sideStyle]}>
+				{onDone ? <DoneButton onPress={onDone} /> : iconButton}
+			</View>
 		</Row>
 	);
 }
 
-export function HeaderButton({
-	label,
-	onPress,
-}: {
-	label: string;
-	onPress: () => void;
-}): ReactNode {
+function DoneButton({ onPress }: { onPress: () => void }): ReactNode {
 	const colors = useColors();
 	return (
 		<Touchable
 			role="button"
-			aria-label={label}
+			aria-label="Done"
 			onPress={() => onPress()}
 			style={[styles.button, { backgroundColor: colors.surface }]}
 		>
 			<Text weight="semibold" maxFontSizeMultiplier={1.3}>
-				{label}
+				Done
 			</Text>
 		</Touchable>
 	);

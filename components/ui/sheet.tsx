@@ -105,7 +105,12 @@ const useStyles = createStyleHook((colors) => ({
 		paddingLeft: SPACING.screen + SPACING.tiny,
 		paddingRight: SPACING.gap,
 	},
-	content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: 6 },
-	description: { paddingHorizontal: SPACING.tiny },
+	content: {
+		gap: SPACING.gap,
+		paddingTop: SPACING.tiny,
+		paddingHorizontal: SPACING.screen,
+		paddingBottom: 6,
+	},
+	description: { marginTop: -SPACING.tiny, paddingHorizontal: SPACING.tiny },
 	footer: { paddingTop: SPACING.gap, paddingHorizontal: SPACING.screen },
 }));

@@ -14,14 +14,13 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
 	}));
 	return (
 		<View style={[styles.track, isOn && styles.activeTrack]}>
-			<Animated.View style={[styles.thumb, isOn && styles.activeThumb, positionStyle]} />
+			<Animated.View style={[styles.thumb, positionStyle]} />
 		</View>
 	);
 }
 
 const useStyles = createStyleHook((colors) => ({
-	track: { width: 50, padding: 3, borderRadius: RADII.pill, backgroundColor: colors.border },
+	track: { width: 50, padding: 3, borderRadius: RADII.pill, backgroundColor: colors.switchTrack },
 	activeTrack: { backgroundColor: colors.primary },
-	thumb: { width: 24, height: 24, borderRadius: RADII.pill, backgroundColor: colors.textSecondary },
-	activeThumb: { backgroundColor: colors.onPrimary },
+	thumb: { width: 24, height: 24, borderRadius: RADII.pill, backgroundColor: colors.onPrimary },
 }));

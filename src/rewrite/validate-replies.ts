@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod/v4";
 import type { Placeholders } from "@/src/anonymization/placeholder";
 import {
 	hasUnknownPlaceholder,

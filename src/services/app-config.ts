@@ -1,5 +1,5 @@
 import Constants from "expo-constants";
-import * as z from "zod";
+import * as z from "zod/v4";
 
 const appConfigSchema = z.object({
 	dailyRewriteLimit: z.int().positive().default(5),

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod/v4";
 import type { ReplySet } from "@/src/domain/tier";
 import { parseJson, parseModelOutput } from "../parse-model-output";
 import { RewriteError } from "../rewrite-error";
