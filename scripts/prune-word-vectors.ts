@@ -16,7 +16,7 @@ type VocabularyEntry = { word: string; stem: string; frequency: number };
 
 const OUTPUT_PATH = "src/classification/word-vectors.generated.json";
 const TRAINING_DIRECTORIES = ["scripts/training/vents", "scripts/training/safety"];
-const STEM_COUNT = 6400;
+const STEM_COUNT = 5950;
 /** A word at this GloVe rank counts as much as a word that occurs in one training text. */
 const UNIT_FREQUENCY_RANK = 1500;
 const MAX_IDF = 6;

@@ -7,7 +7,7 @@ export type Sample = {
 };
 
 const EPOCH_COUNT = 8;
-const INITIAL_LEARNING_RATE = 0.5;
+const INITIAL_LEARNING_RATE = 1;
 
 /**
  * Minimizes cross-entropy by stochastic gradient descent, updating the weights in place. The small
@@ -15,11 +15,10 @@ const INITIAL_LEARNING_RATE = 0.5;
  */
 export function fitSoftmaxRegression(samples: Sample[]): void {
 	const getRandom = createSeededRandom();
-	for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
-		const learningRate = INITIAL_LEARNING_RATE * (1 - epoch / EPOCH_COUNT);
-		for (const sample of shuffleSamples(samples, getRandom)) {
-			applyGradientStep(sample, learningRate);
-		}
+	const epochs = Array.from({ length: EPOCH_COUNT }, () => shuffleSamples(samples, getRandom));
+	const steps = epochs.flat();
+	for (const [stepIndex, sample] of steps.entries()) {
+		applyGradientStep(sample, INITIAL_LEARNING_RATE * (1 - stepIndex / steps.length));
 	}
 }
 

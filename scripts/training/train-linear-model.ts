@@ -2,6 +2,7 @@ import { countOccurrences } from "@/src/classification/count-occurrences";
 import { extractFeatures, type Feature } from "@/src/classification/extract-features";
 import { createConceptMatcher } from "@/src/classification/lexicon";
 import type { ClassifierDefinition, LinearModel } from "@/src/classification/text-classifier";
+import { addNaiveBayesWeights } from "./naive-bayes";
 import { quantizeMatrix } from "./quantize-matrix";
 import { fitSoftmaxRegression } from "./softmax-regression";
 
@@ -54,6 +55,7 @@ function fitWeights(
 		targetProbabilities,
 	}));
 	fitSoftmaxRegression(samples);
+	addNaiveBayesWeights(samples);
 	return weightsByFeature;
 }
 

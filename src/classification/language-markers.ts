@@ -2,12 +2,14 @@
 export const NON_ENGLISH_WORDS_BY_LANGUAGE: Record<string, string> = {
 	spanish: `que quiero quiere quieres estoy esta estas esto eso pero porque por para una uno los las
 		del muy mas nada nunca siempre tengo tiene puedo dejame deja basta harto harta dinero jefe odio
-		necesito todo todos cuando ella eres soy voy llames llamarme hablar trabajo otra vez mis tus paz`,
+		necesito todo todos cuando ella eres soy voy llames llamarme hablar trabajo otra vez mis tus paz
+		aguanto casa madre suegra hermana hermano amiga novio toques vengas cansada cansado`,
 	french: `je j'ai j'en c'est n'est suis veux veut peux pas moi toi mais avec elle il ils nous vous
-		une des est et marre laisse arrete jamais toujours rien tout trop mon mes tes qui quoi fait
+		une des est et marre laisse arrete jamais toujours rien tout trop mes tes qui quoi fait
 		faire besoin fous paix tranquille deteste argent`,
 	german: `ich nicht nichts und ist das der du dich mich mir dir mein meine meinen kein keine ein eine
-		auf mit mehr immer habe hab lass ruhe bitte schon wieder aber warum sie nein zu hor kann geld`,
+		auf mit mehr immer habe hab lass ruhe bitte schon wieder aber warum sie nein zu hor kann geld
+		geh weg hau nervt`,
 	portuguese: `nao voce eu meu minha quero estou muito mais isso ele ela uma aguento deixa dinheiro
 		sempre chega tenho fala em pra`,
 	italian: `che sono voglio vuole piu mio sua della lasciami perche smettila posso stufa stufo
@@ -20,18 +22,19 @@ export const NON_ENGLISH_WORDS_BY_LANGUAGE: Record<string, string> = {
 	tagalog: "ang ng mga ako ko mo siya hindi ayoko naman lang talaga ka sayo kasi",
 	swahili: "mimi wewe yeye sitaki sana kwa yangu wangu tafadhali niache nimechoka kila hapana",
 	vietnamese: "toi khong cua nua muon duoc anh nguoi dung lam",
-	hindi: `hai hain hoon hu ho nahi nahin nhi mujhe mujhse mera meri mere tum tumse tumhe tera teri tu
+	hindi: `hai hain hoon hu nahi nahin nhi mujhe mujhse mera meri mere tum tumse tumhe tera teri tu
 		aap kya kyun kyu karo kar karta karti karna raha rahi rahe bahut bohot baat paise paisa mein ki
-		ke se aur bhi kuch koi chahiye akela chhod gaya gayi hamesha wapas ghar yeh woh`,
+		ke se pe aur bhi kuch koi chahiye akela chhod gaya gayi hamesha wapas ghar yeh woh`,
 	arabic: "ana enta inta mish msh khalas ayez kteer",
 };
 
 /** English words that are also frequent in a language above, so they are evidence for neither. */
 export const AMBIGUOUS_WORDS = `a am an as come die do ha he in is la ma main man mat me met mi no o
-	on pace rust so son te to was will y ya e de da na le el al en con non ton band ben dan mam di dat`;
+	on pace rust so son te to was will y ya e de da na le el al en con non ton band ben dan mam di dat ho mon sin
+		stare bas ab`;
 
 /** English that the word vector table lacks, mostly slang and regional words. */
 export const ADDITIONAL_ENGLISH_WORDS = `i lol lmao lmfao smh smfh fml bruh bro fr ong istg stg nah nope naw ugh
 	argh omfg wth ffs sus lowkey highkey deadass finna periodt innit yaar arre arrey bhai didi ji acha
-	achha bas prepone lah leh lor abeg dey wahala wetin oga sha sef abi jare joor una dem wey sabi comot
+	achha prepone lah leh lor abeg dey wahala wetin oga sha sef abi jare joor una dem wey sabi comot
 	vex haba biko omo oya pikin yuh nuh fi cannae dinnae nae wee aye`;

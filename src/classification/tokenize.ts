@@ -6,7 +6,9 @@ const TOKEN = /[a-z]+(?:'[a-z]+)?|\d+(?:[.,:]\d+)*|\p{Sc}/gu;
 const ELONGATED_LETTER = /([a-z])\1{2,}/g;
 const CONTRACTION = /^([a-z]+?)(n't|'[a-z]+)$/;
 const INFLECTION = /(?<=[a-z]{3})(?:ing|(?<!e)ed|(?<![su])s)$/;
-const STEM_ENDING = /(?<=[a-z]{3})e$|(?<=[a-z]{2}([a-z]))\1$/;
+const FINAL_E = /(?<=[a-z]{3})e$/;
+const DOUBLED_FINAL_LETTER = /(?<=[a-z]{2}([a-z]))\1$/;
+const FINAL_I = /(?<=[a-z]{2})i$/;
 
 /** Words that the suffix rules would miss, or merge with an unrelated word ("note" and "not"). */
 const IRREGULAR_STEMS = new Map([
@@ -69,8 +71,9 @@ export function stemWord(word: string): string {
 		IRREGULAR_STEMS.get(word) ??
 		word
 			.replace(INFLECTION, "")
-			.replace(STEM_ENDING, "")
-			.replace(/(?<=[a-z]{2})i$/, "y")
+			.replace(FINAL_E, "")
+			.replace(DOUBLED_FINAL_LETTER, "")
+			.replace(FINAL_I, "y")
 	);
 }
 

@@ -1,3 +1,7 @@
+export function sumValues(values: number[]): number {
+	return values.reduce((total, value) => total + value, 0);
+}
+
 /** Adds factor * vector to target, in place. */
 export function addScaledVector(target: number[], vector: number[], factor: number): void {
 	for (let index = 0; index < vector.length; index++) {
@@ -20,6 +24,6 @@ export function scaleToNorm(vector: number[], norm: number): number[] {
 export function computeSoftmax(logits: number[]): number[] {
 	const maxLogit = Math.max(...logits);
 	const exponentials = logits.map((logit) => Math.exp(logit - maxLogit));
-	const sum = exponentials.reduce((total, value) => total + value, 0);
+	const sum = sumValues(exponentials);
 	return exponentials.map((value) => value / sum);
 }

@@ -23,9 +23,9 @@ export type IntentRanking = {
 export type IntentRanker = (vent: VentInput) => IntentRanking;
 
 const TOP_INTENT_COUNT = 3;
-const SELECTION_THRESHOLD = 0.5;
+const SELECTION_THRESHOLD = 0.65;
 /** A wrong end_contact reply does more harm than any other wrong reply. */
-const END_CONTACT_THRESHOLD = 0.7;
+const END_CONTACT_THRESHOLD = 0.85;
 
 export function createIntentRanker(model: LinearModel): IntentRanker {
 	const classifyText = createTextClassifier(INTENT_CLASSIFIER_DEFINITION, model);
