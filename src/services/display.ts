@@ -18,9 +18,11 @@ export const deviceDisplay: Display = {
 	setAppearance(appearance) {
 		Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
 	},
-	protectAppSwitcher(isAppLockEnabled) {
+	async protectAppSwitcher(isAppLockEnabled) {
 		if (Platform.OS === "ios") return enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+		// The library skips a repeated prevent call, which would leave a recreated activity unprotected.
+		await allowScreenCaptureAsync();
 		// Android's only protection also blocks screenshots, so it follows the app lock.
-		return isAppLockEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+		if (isAppLockEnabled) await preventScreenCaptureAsync();
 	},
 };
