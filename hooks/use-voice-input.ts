@@ -1,5 +1,5 @@
 import { type AudioRecorder, useAudioRecorder } from "expo-audio";
-import { useFocusEffect } from "expo-router";
+import { useFocusEffect, useNavigation } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { useServices } from "@/contexts/services-context";
 import type { ActionContext } from "@/src/actions/action-context";
@@ -29,6 +29,7 @@ export type VoiceInput = {
 
 export function useVoiceInput(): VoiceInput {
 	const { appLifecycle } = useServices();
+	const navigation = useNavigation();
 	const recorder = useAudioRecorder(RECORDING_OPTIONS);
 	const permission = useMicrophonePermission();
 	const [phase, setPhase] = useState<VoiceInput["phase"]>("idle");
@@ -42,6 +43,9 @@ export function useVoiceInput(): VoiceInput {
 		const readiness = await prepareVoiceInput(context);
 		await permission.refetch();
 		if (readiness !== "available") return readiness;
+		// The checks above can take seconds, during which the user may have left.
+		const isInBackground = context.appLock.store.getState().visibility === "background";
+		if (isInBackground || !navigation.isFocused()) return null;
 
 		stopControllerRef.current = new AbortController();
 		isCancelledRef.current = false;

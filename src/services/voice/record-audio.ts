@@ -51,11 +51,13 @@ export async function recordAudio(
 	try {
 		await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
 		recorder.record({ forDuration: MAX_RECORDING_SECONDS });
+		// If the microphone is busy, Android throws above, and iOS fails silently.
+		if (!recorder.isRecording) throw new Error("recorder.isRecording is false after record");
 		await waitUntilStopped(recorder, stopSignal);
-		// canRecord is false once the time limit has stopped the recorder.
-		if (recorder.getStatus().canRecord) await recorder.stop();
 		return recorder.uri;
 	} finally {
+		// Also runs after a failed start, since Android cannot prepare a recorder that is still prepared.
+		if (recorder.getStatus().canRecord) await recorder.stop();
 		await setAudioModeAsync({ allowsRecording: false });
 	}
 }
