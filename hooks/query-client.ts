@@ -13,7 +13,8 @@ export function createQueryClient(): QueryClient {
 				staleTime: Number.POSITIVE_INFINITY,
 				gcTime: 0,
 			},
-			mutations: { networkMode: "always", gcTime: 0 },
+			// A gcTime of 0 would spin a timer for as long as a mutation outlives its screen.
+			mutations: { networkMode: "always" },
 		},
 	});
 	// A screen without data goes to the error boundary. One that has data keeps showing it.
