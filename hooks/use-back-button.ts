@@ -2,17 +2,25 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Replaces the action of Android's back button while the calling screen is focused. */
-export function useBackButton(onPress: () => void): void {
-	const isFocused = useIsFocused();
+function useBackPressListener(onPress: () => void, isEnabled: boolean): void {
 	const handlePress = useEffectEvent(() => {
 		onPress();
 		return true;
 	});
 
 	useEffect(() => {
-		if (!isFocused || Platform.OS !== "android") return;
+		if (!isEnabled || Platform.OS !== "android") return;
 		const subscription = BackHandler.addEventListener("hardwareBackPress", handlePress);
 		return () => subscription.remove();
-	}, [isFocused]);
+	}, [isEnabled]);
+}
+
+/** Replaces the action of Android's back button while the calling screen is focused. */
+export function useBackButton(onPress: () => void): void {
+	useBackPressListener(onPress, useIsFocused());
+}
+
+/** Makes Android's back button leave the app. It is for components outside the navigator. */
+export function useExitOnBackButton(): void {
+	useBackPressListener(BackHandler.exitApp, true);
 }
