@@ -13,7 +13,7 @@ import type { Reminders } from "./reminders";
 import type { SecureStorage } from "./secure-storage";
 import type { Transcriber } from "./voice/transcriber";
 
-export type RewriteServer = { url: string; service: RewriteService };
+type RewriteServer = { url: string; service: RewriteService };
 
 /** Everything that the app needs from outside JavaScript. An entry point supplies it. */
 export type Services = {
