@@ -1,10 +1,8 @@
-import { isSupportedCountry, Metadata } from "libphonenumber-js/min";
 import { type FoldedText, getSourceRange } from "./fold-text";
+import { getMinDigitCount } from "./min-digit-count";
 import { isLikelyQuantity, maskQuantities } from "./quantities";
 import { getMatchRange, isMatchAt, type TextRange } from "./text-match";
 
-const MIN_DIGIT_COUNT = 7;
-const SHORT_DIGIT_COUNT = 6;
 const MIN_DIGIT_COUNT_AFTER_CUE = 5;
 
 const SEPARATOR = String.raw`(?: ?[/-]\s?|--|[.,_*~·•ー・]| [.·•] |[ \t]{1,3})`;
@@ -51,21 +49,4 @@ function isPhoneNumber(match: RegExpExecArray, minDigitCount: number): boolean {
 	const digitCount = match[0].replace(NON_DIGIT, "").length;
 	if (digitCount >= minDigitCount && !isLikelyQuantity(match[0])) return true;
 	return digitCount >= MIN_DIGIT_COUNT_AFTER_CUE && isMatchAt(AFTER_CUE, match.input, match.index);
-}
-
-/**
- * Short numbers are ordinary where no number is long. Elsewhere, the lengths below
- * SHORT_DIGIT_COUNT belong to service codes, and such a number is more likely an amount.
- */
-function getMinDigitCount(region: string | null): number {
-	const lengths = getPossibleLengths(region?.toUpperCase() ?? "") ?? [MIN_DIGIT_COUNT];
-	if (Math.max(...lengths) <= MIN_DIGIT_COUNT) return Math.min(...lengths);
-	return lengths.includes(SHORT_DIGIT_COUNT) ? SHORT_DIGIT_COUNT : MIN_DIGIT_COUNT;
-}
-
-function getPossibleLengths(region: string): number[] | undefined {
-	if (!isSupportedCountry(region)) return undefined;
-	const metadata = new Metadata();
-	metadata.selectNumberingPlan(region);
-	return metadata.numberingPlan?.possibleLengths();
 }
