@@ -8,10 +8,10 @@ const PHONE_VIEWPORTS = [
 ];
 
 const screenshotProjects: Project[] = PHONE_VIEWPORTS.flatMap((viewport) =>
-	(["light", "dark"] as const).map((colorScheme) => ({
-		name: `screenshots-${viewport.width}-${colorScheme}`,
+	["light", "dark", "large-text"].map((variant) => ({
+		name: `screenshots-${viewport.width}-${variant}`,
 		testMatch: "screenshots.ts",
-		use: { viewport, colorScheme, deviceScaleFactor: 2 },
+		use: { viewport, colorScheme: variant === "dark" ? "dark" : "light", deviceScaleFactor: 2 },
 	})),
 );
 

@@ -25,7 +25,7 @@ export default function PaywallScreen(): ReactNode {
 
 	return (
 		<Screen
-			backdrop={<Backdrop variant={isShortScreen ? "faint" : "top"} />}
+			backdrop={<Backdrop variant="top" />}
 			header={
 				<View style={styles.header}>
 					<IconButton icon={X} label="Close" background="background" onPress={navigateBack} />

@@ -9,17 +9,19 @@ import { Logo } from "@/components/ui/logo";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { WelcomeActions } from "@/components/welcome/welcome-actions";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { SPACING } from "@/theme/layout";
 
 export default function WelcomeScreen(): ReactNode {
+	const isShortScreen = useIsShortScreen();
 	return (
 		<Screen backdrop={<Backdrop variant="bottom" />} footer={<WelcomeActions />}>
 			<View style={styles.brand}>
-				<Logo width={84} />
-				<Text role="heading" variant="display">
+				<Logo width={isShortScreen ? 60 : 84} />
+				<Text role="heading" variant={isShortScreen ? "title" : "display"}>
 					Leeway
 				</Text>
-				<Text variant="composer" color="textSecondary" isCentered>
+				<Text variant={isShortScreen ? "body" : "composer"} color="textSecondary" isCentered>
 					Say it raw. Send it calm.
 				</Text>
 			</View>
@@ -46,5 +48,5 @@ export default function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
 	brand: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.small },
-	features: { flexGrow: 1.3, alignSelf: "center", gap: SPACING.card, width: "100%", maxWidth: 300 },
+	features: { flexGrow: 1.6, alignSelf: "center", gap: SPACING.card, width: "100%", maxWidth: 300 },
 });

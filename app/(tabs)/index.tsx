@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Composer } from "@/components/composer/composer";
 import { ComposerActions } from "@/components/composer/composer-actions";
 import { QuotaBadge } from "@/components/composer/quota-badge";
@@ -14,10 +15,13 @@ import { useVoiceInput } from "@/hooks/use-voice-input";
 export default function VentScreen(): ReactNode {
 	const submission = useVentSubmission();
 	const voiceInput = useVoiceInput();
+	const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+	const hasBanner =
+		voiceInput.problem !== null || submission.isOffline || submission.isRefusedByLimit;
 
 	return (
 		<TabScreen title="Vent" accessory={<QuotaBadge />} backdrop={<Backdrop variant="faint" />}>
-			<ScrollContent>
+			<ScrollContent followsEnd={hasBanner && !isKeyboardVisible}>
 				<Composer />
 				<VoiceBanner voiceInput={voiceInput} />
 				{submission.isOffline && <OfflineBanner onRewriteOnDevice={submission.submitOnDevice} />}

@@ -1,5 +1,10 @@
 import { type ReactNode, useRef } from "react";
-import { type TextInput as NativeTextInput, StyleSheet, View } from "react-native";
+import {
+	type TextInput as NativeTextInput,
+	StyleSheet,
+	useWindowDimensions,
+	View,
+} from "react-native";
 import { Divider } from "react-native-paper";
 import { ACTION_ERROR_MESSAGES } from "@/components/error-messages";
 import { Card } from "@/components/ui/card";
@@ -17,10 +22,14 @@ import { LabelField } from "./label-field";
 import { PrivacyIndicator } from "./privacy-indicator";
 import { StarterChips } from "./starter-chips";
 
+const MIN_INPUT_HEIGHT = 78;
+
 export function Composer(): ReactNode {
 	const draft = useDraft((content) => content);
 	const updateDraft = useUpdateDraft();
 	const isCompact = useIsKeyboardCompact();
+	const { fontScale } = useWindowDimensions();
+	const minInputHeight = isCompact ? SIZES.button : MIN_INPUT_HEIGHT * fontScale;
 	const inputRef = useRef<NativeTextInput>(null);
 	const inputError = findVentInputError(getVentInput(draft));
 
@@ -32,7 +41,7 @@ export function Composer(): ReactNode {
 				onSubmit={() => inputRef.current?.focus()}
 			/>
 			<Divider bold />
-			<View style={[styles.inputFrame, isCompact && styles.compactInputFrame]}>
+			<View style={[styles.inputFrame, { minHeight: minInputHeight }]}>
 				<TextInput
 					ref={inputRef}
 					aria-label="Your vent"
@@ -65,8 +74,7 @@ export function Composer(): ReactNode {
 
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, gap: 0, padding: 0 },
-	inputFrame: { flexGrow: 1, minHeight: 112 },
-	compactInputFrame: { minHeight: SIZES.button },
+	inputFrame: { flexGrow: 1 },
 	// Filling the frame bounds the input's height, so it scrolls its own caret into view.
 	input: {
 		...StyleSheet.absoluteFill,

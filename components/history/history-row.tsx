@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SEAL_STATE_LABELS } from "@/components/seals/seal-labels";
 import { Card } from "@/components/ui/card";
+import { FlexItem } from "@/components/ui/flex-item";
 import { Row } from "@/components/ui/row";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Tag } from "@/components/ui/tag";
@@ -37,12 +38,12 @@ export function HistoryRow({ entry, now, onDelete }: HistoryRowProps): ReactNode
 		>
 			<Card testID="history-row" style={styles.card}>
 				<Row wraps>
-					<Row style={styles.heading}>
+					<FlexItem minWidth={140} style={styles.heading}>
 						<Text weight="semibold" numberOfLines={1}>
 							{title}
 						</Text>
 						{sealStatus && <Tag label={sealStatus} />}
-					</Row>
+					</FlexItem>
 					<Text variant="caption" color="textSecondary">
 						{date}
 					</Text>
@@ -57,5 +58,5 @@ export function HistoryRow({ entry, now, onDelete }: HistoryRowProps): ReactNode
 
 const styles = StyleSheet.create({
 	card: { gap: SPACING.tiny, paddingVertical: 14 },
-	heading: { flexGrow: 1, flexBasis: 150 },
+	heading: { flexDirection: "row", alignItems: "center", gap: SPACING.small },
 });

@@ -42,7 +42,7 @@ const FAILURE_MESSAGES: Record<RewriteErrorKind, BannerContent> = {
 	malformed: {
 		icon: MessageCircleOff,
 		title: "That came back garbled",
-		description: "The answer wasn’t three usable replies.",
+		description: "The answer wasn’t usable.",
 	},
 };
 

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ACTION_ERROR_MESSAGES, getErrorMessage } from "@/components/error-messages";
-import { Button, ButtonRow } from "@/components/ui/button";
+import { Button } from "@/components/ui/button";
 import { ErrorText } from "@/components/ui/error-text";
+import { FlexItem } from "@/components/ui/flex-item";
+import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { useAction } from "@/hooks/use-action";
 import { useCurrentTime } from "@/hooks/use-current-time";
@@ -76,17 +78,18 @@ export function RecallSheet({
 			}
 		>
 			{children}
-			<ButtonRow>
+			<Row wraps style={styles.presets}>
 				{presets.map(({ hours, title }) => (
-					<PresetRecallOption
-						key={hours}
-						title={title}
-						description={formatDateTime(getPresetTime(hours, now), now)}
-						isSelected={recall === hours}
-						onSelect={() => selectRecall(hours)}
-					/>
+					<FlexItem key={hours} minWidth={120}>
+						<PresetRecallOption
+							title={title}
+							description={formatDateTime(getPresetTime(hours, now), now)}
+							isSelected={recall === hours}
+							onSelect={() => selectRecall(hours)}
+						/>
+					</FlexItem>
 				))}
-			</ButtonRow>
+			</Row>
 			<CustomRecallOption
 				recallAt={recallAt}
 				now={now}
@@ -97,4 +100,7 @@ export function RecallSheet({
 	);
 }
 
-const styles = StyleSheet.create({ footer: { gap: SPACING.small } });
+const styles = StyleSheet.create({
+	presets: { alignItems: "stretch", rowGap: SPACING.small, marginBottom: -SPACING.tiny },
+	footer: { gap: SPACING.small },
+});

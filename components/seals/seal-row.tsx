@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { openSeal } from "@/components/navigation/navigate";
 import { TIER_PRESENTATION } from "@/components/replies/tier-presentation";
 import { Card } from "@/components/ui/card";
+import { FlexItem } from "@/components/ui/flex-item";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { SwipeRow } from "@/components/ui/swipe-row";
@@ -40,16 +41,20 @@ export function SealRow({ seal, now, onDelete }: Props): ReactNode {
 					<Icon icon={icon} color={seal.tier} size={18} />
 				</ProgressRing>
 				<View style={styles.content}>
-					<Row wraps justify="space-between">
-						<Text weight="semibold" numberOfLines={1} style={styles.flexibleText}>
-							{title}
-						</Text>
+					<Row wraps>
+						<FlexItem minWidth={90}>
+							<Text weight="semibold" numberOfLines={1}>
+								{title}
+							</Text>
+						</FlexItem>
 						<Countdown recallAt={seal.recallAt} variant="secondary" />
 					</Row>
-					<Row wraps gap={4} justify="space-between">
-						<Text variant="caption" color="textSecondary" style={styles.flexibleText}>
-							{tierTitle} · {recallTime}
-						</Text>
+					<Row wraps gap={4}>
+						<FlexItem minWidth={90}>
+							<Text variant="caption" color="textSecondary">
+								{tierTitle} · {recallTime}
+							</Text>
+						</FlexItem>
 						<SealStateTag seal={seal} />
 					</Row>
 				</View>
@@ -61,5 +66,4 @@ export function SealRow({ seal, now, onDelete }: Props): ReactNode {
 const styles = StyleSheet.create({
 	card: { flexDirection: "row", alignItems: "center", gap: 12, padding: 13, borderWidth: 1.5 },
 	content: { flex: 1 },
-	flexibleText: { flexGrow: 1, flexBasis: 108 },
 });

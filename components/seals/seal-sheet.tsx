@@ -6,6 +6,7 @@ import { SectionTitle } from "@/components/ui/section-title";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/contexts/services-context";
 import { useSettings } from "@/hooks/preloaded-queries";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { createSeal } from "@/src/actions/seals";
 import { getPresetRecallTime, RECALL_PRESET_HOURS } from "@/src/domain/recall";
 import type { Tier } from "@/src/domain/tier";
@@ -22,6 +23,7 @@ export function SealSheet({
 	onClose: () => void;
 }): ReactNode {
 	const { defaultRecallHours } = useSettings();
+	const isShortScreen = useIsShortScreen();
 	const [sealId] = useState(useServices().generateId);
 	const [tier, setTier] = useState<Tier>("neutral");
 	const reply = replies.find((candidate) => candidate.tier === tier) ?? replies[0];
@@ -30,7 +32,9 @@ export function SealSheet({
 	return (
 		<RecallSheet
 			title="Seal it for later"
-			description="Nothing is sent. We’ll remind you when it’s time."
+			description={
+				isShortScreen ? "Nothing is sent." : "Nothing is sent. We’ll remind you when it’s time."
+			}
 			confirmVerb="Seal"
 			presets={RECALL_PRESET_HOURS.map((hours) => ({ hours, title: `${hours} hours` }))}
 			initialHours={defaultRecallHours}
@@ -41,7 +45,7 @@ export function SealSheet({
 		>
 			<TierSelector selectedTier={reply.tier} onSelect={setTier} />
 			<Card background={TIER_PRESENTATION[reply.tier].tint}>
-				<Text variant="secondary" numberOfLines={5}>
+				<Text variant="secondary" numberOfLines={isShortScreen ? 2 : 5}>
 					{getReplyText(reply)}
 				</Text>
 			</Card>

@@ -4,6 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { openPaywall } from "@/components/navigation/navigate";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
+import { FlexItem } from "@/components/ui/flex-item";
 import { Logo } from "@/components/ui/logo";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
@@ -58,13 +59,13 @@ export function PlanCard(): ReactNode {
 		<Card style={styles.card}>
 			<TierGradient />
 			<Logo width={44} />
-			<Row wraps justify="space-between" style={styles.content}>
-				<View accessible style={styles.message}>
+			<Row wraps style={styles.content}>
+				<FlexItem accessible minWidth={96}>
 					<Text weight="semibold">{plan.isPro ? "Leeway Pro" : "Free plan"}</Text>
 					<Text variant="caption" color="textSecondary">
 						{describePlan(plan, proExpiresAt, now)}
 					</Text>
-				</View>
+				</FlexItem>
 				<Chip {...action} background="primary" color="onPrimary" />
 			</Row>
 		</Card>
@@ -80,5 +81,4 @@ const styles = StyleSheet.create({
 		overflow: "hidden",
 	},
 	content: { flex: 1, rowGap: SPACING.tiny },
-	message: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { createStyleHook } from "@/theme/theme-context";
 import { HorizonGradient } from "./horizon-gradient";
 
@@ -11,12 +12,17 @@ const GRADIENT_SHAPES = {
 	faint: { cx: 50, cy: -13, rx: 140, ry: 34, opacity: 0.4 },
 };
 
+/** On a small phone the gradient moves this far toward its edge, to stay clear of text. */
+const SHORT_SCREEN_OFFSETS = { bottom: 11, top: -10, faint: 0 };
+
 export function Backdrop({ variant }: { variant: keyof typeof GRADIENT_SHAPES }): ReactNode {
 	const styles = useStyles();
+	const shape = GRADIENT_SHAPES[variant];
+	const offset = useIsShortScreen() ? SHORT_SCREEN_OFFSETS[variant] : 0;
 	return (
 		<View aria-hidden style={styles.backdrop}>
 			<Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-				<HorizonGradient {...GRADIENT_SHAPES[variant]} />
+				<HorizonGradient {...shape} cy={shape.cy + offset} />
 			</Svg>
 			{variant !== "faint" && (
 				<View style={styles.grainLayer}>

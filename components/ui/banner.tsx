@@ -1,23 +1,23 @@
 import type { LucideIcon } from "lucide-react-native";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { RADII, SPACING } from "@/theme/layout";
 import { Card } from "./card";
 import { Chip } from "./chip";
+import { FlexItem } from "./flex-item";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
 import { Row } from "./row";
 import { Text } from "./text";
 
-/** With less room than this beside it, the action moves below the text. */
-const MIN_SUMMARY_WIDTH = 160;
-
 export type BannerContent = { icon: LucideIcon; title: string; description: string };
 
+export type BannerAction = { label: string; accessibleLabel?: string; onPress: () => void };
+
 type Props = BannerContent & {
-	action?: { label: string; onPress: () => void };
+	action?: BannerAction;
 	onDismiss?: () => void;
 	isTinted?: boolean;
 	/** False for a banner that is part of the page rather than the result of an event. */
@@ -33,7 +33,6 @@ export function Banner({
 	isTinted,
 	isAnnounced = true,
 }: Props): ReactNode {
-	const { fontScale } = useWindowDimensions();
 	useAnnouncement(isAnnounced ? `${title}. ${description}` : null);
 	return (
 		<Card
@@ -41,10 +40,7 @@ export function Banner({
 			style={[styles.banner, onDismiss && styles.dismissible]}
 		>
 			<Row wraps style={styles.content}>
-				<Row
-					gap={SPACING.gap}
-					style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
-				>
+				<FlexItem minWidth={146} style={styles.summary}>
 					<Icon icon={icon} color={isTinted ? "neutral" : "text"} />
 					<View style={styles.message}>
 						<Text variant="secondary" weight="semibold">
@@ -54,7 +50,7 @@ export function Banner({
 							{description}
 						</Text>
 					</View>
-				</Row>
+				</FlexItem>
 				{action && <Chip {...action} background="primary" color="onPrimary" />}
 			</Row>
 			{onDismiss && (
@@ -83,6 +79,6 @@ const styles = StyleSheet.create({
 	},
 	dismissible: { paddingRight: SPACING.tiny },
 	content: { flex: 1, justifyContent: "flex-end", rowGap: 2 },
-	summary: { flexGrow: 1, flexShrink: 1 },
+	summary: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
 	message: { flex: 1, paddingVertical: 2 },
 });

@@ -3,10 +3,11 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { playHaptic } from "@/src/services/haptics";
 import type { ColorName } from "@/theme/colors";
 import { SIZES, SPACING } from "@/theme/layout";
+import { FlexItem } from "./flex-item";
 import { Icon } from "./icon";
 import { Radio } from "./radio";
 import { Row } from "./row";
@@ -33,15 +34,15 @@ export function ListRow({
 		<Row gap={SPACING.gap} style={styles.row}>
 			{icon && <Icon icon={icon} color={color} />}
 			<Row gap={detail ? SPACING.tiny : SPACING.gap} style={styles.fill}>
-				<Row wraps justify="space-between" style={styles.fill}>
-					<View style={styles.message}>
+				<Row wraps style={styles.fill}>
+					<FlexItem minWidth={92} style={styles.message}>
 						<Text color={color}>{title}</Text>
 						{description && (
 							<Text variant="caption" color="textSecondary">
 								{description}
 							</Text>
 						)}
-					</View>
+					</FlexItem>
 					{detail}
 				</Row>
 				{indicator}
@@ -136,5 +137,5 @@ export function SwitchListRow({ isOn, onChange, ...content }: SwitchRowProps): R
 const styles = StyleSheet.create({
 	row: { minHeight: SIZES.button, paddingVertical: SPACING.tiny },
 	fill: { flex: 1 },
-	message: { flexShrink: 1, paddingVertical: SPACING.small },
+	message: { paddingVertical: SPACING.small },
 });

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useIsFooterPinned } from "@/hooks/use-is-footer-pinned";
 import { useScreenPadding } from "@/hooks/use-screen-padding";
 import { SPACING } from "@/theme/layout";
 import { createStyleHook } from "@/theme/theme-context";
@@ -11,6 +12,7 @@ type Props = { children: ReactNode; header?: ReactNode; footer?: ReactNode; back
 export function Screen({ children, header, footer, backdrop }: Props): ReactNode {
 	const styles = useStyles();
 	const { paddingTop, paddingBottom } = useScreenPadding();
+	const hasPinnedFooter = useIsFooterPinned() && footer !== undefined;
 	const [footerHeight, setFooterHeight] = useState(0);
 
 	return (
@@ -22,11 +24,12 @@ export function Screen({ children, header, footer, backdrop }: Props): ReactNode
 				keyboardShouldPersistTaps="handled"
 				onScrollBeginDrag={Keyboard.dismiss}
 				style={styles.scrollView}
-				contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+				contentContainerStyle={[styles.content, !hasPinnedFooter && { paddingBottom }]}
 			>
 				{children}
+				{!hasPinnedFooter && footer}
 			</KeyboardAwareScrollView>
-			{footer && (
+			{hasPinnedFooter && (
 				<KeyboardStickyView offset={{ opened: paddingBottom - SPACING.gap }}>
 					<View
 						onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

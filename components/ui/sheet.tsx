@@ -5,6 +5,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useBackButton } from "@/hooks/use-back-button";
+import { useIsFooterPinned } from "@/hooks/use-is-footer-pinned";
 import { useScreenPadding } from "@/hooks/use-screen-padding";
 import { useSheetMotion } from "@/hooks/use-sheet-motion";
 import { RADII, SPACING } from "@/theme/layout";
@@ -35,6 +36,7 @@ function SheetPanel({ title, description, onClose, children, footer }: Props): R
 	const styles = useStyles();
 	const { paddingTop, paddingBottom } = useScreenPadding();
 	const { panelStyle, scrimStyle, dragGesture, handleLayout, closeSheet } = useSheetMotion(onClose);
+	const hasPinnedFooter = useIsFooterPinned() && footer !== undefined;
 	useBackButton(closeSheet);
 	useAnnouncement(title);
 
@@ -46,7 +48,6 @@ function SheetPanel({ title, description, onClose, children, footer }: Props): R
 			<Animated.View
 				role="dialog"
 				aria-label={title}
-				aria-modal
 				onAccessibilityEscape={closeSheet}
 				onLayout={handleLayout}
 				style={[styles.panel, { paddingBottom }, panelStyle]}
@@ -75,8 +76,9 @@ function SheetPanel({ title, description, onClose, children, footer }: Props): R
 						</Text>
 					)}
 					{children}
+					{!hasPinnedFooter && footer}
 				</ScrollView>
-				{footer && <View style={styles.footer}>{footer}</View>}
+				{hasPinnedFooter && <View style={styles.footer}>{footer}</View>}
 			</Animated.View>
 		</View>
 	);

@@ -1,7 +1,7 @@
 import MicOff from "lucide-react-native/icons/mic-off";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
-import { Banner } from "@/components/ui/banner";
+import { Banner, type BannerAction } from "@/components/ui/banner";
 import { useAction } from "@/hooks/use-action";
 import type { VoiceInput, VoiceProblem } from "@/hooks/use-voice-input";
 import { installVoiceLanguage } from "@/src/actions/voice";
@@ -11,17 +11,17 @@ const IS_IOS = Platform.OS === "ios";
 const PROBLEM_MESSAGES: Record<VoiceProblem, { title: string; description: string }> = {
 	permission_denied: {
 		title: "Microphone is off",
-		description: "Allow it to speak instead of typing.",
+		description: "Needed to speak a vent.",
 	},
 	unsupported: {
 		title: "Voice isn’t available here",
 		description: "This phone can’t transcribe without sending your audio away.",
 	},
 	language_missing: {
-		title: "Your language isn’t installed",
+		title: "Language pack needed",
 		description: IS_IOS
 			? "Turn on Dictation in Settings, under General and Keyboard."
-			: "Download it once, and your voice stays on this phone.",
+			: "It keeps your voice on this phone.",
 	},
 	recording_failed: {
 		title: "Couldn’t record",
@@ -46,8 +46,12 @@ export function VoiceBanner({
 	const installLanguage = useAction(installVoiceLanguage, { onSuccess: dismissProblem });
 	if (problem === null) return null;
 
-	const actions: Partial<Record<VoiceProblem, { label: string; onPress: () => void }>> = {
-		permission_denied: { label: "Open settings", onPress: openSettings.run },
+	const actions: Partial<Record<VoiceProblem, BannerAction>> = {
+		permission_denied: {
+			label: "Allow",
+			accessibleLabel: "Allow in system settings",
+			onPress: openSettings.run,
+		},
 		language_missing: {
 			label: IS_IOS ? "Open settings" : "Download",
 			onPress: installLanguage.run,

@@ -4,7 +4,16 @@ import { openScenario, SCENARIOS } from "./scenarios/open-scenario";
 const ANIMATION_DURATION_MS = 600;
 const INSETS_BY_WIDTH = { 390: { top: 51, bottom: 34 }, 320: { top: 20, bottom: 0 } };
 
-/** react-native-web has no font scale, so this applies 200% up to each text's own maximum. */
+/** react-native-web always reports a fontScale of 1. */
+async function reportLargeFontScale(route) {
+	const response = await route.fetch();
+	await route.fulfill({
+		response,
+		body: (await response.text()).replaceAll("fontScale:1,", "fontScale:2,"),
+	});
+}
+
+/** react-native-web does not scale text, so this applies 200% up to each text's own maximum. */
 function applyLargeText() {
 	function findMaxScale(element) {
 		let fiber = element[Object.keys(element).find((key) => key.startsWith("__reactFiber"))];
@@ -23,19 +32,16 @@ function applyLargeText() {
 }
 
 for (const [name, scenario] of Object.entries(SCENARIOS)) {
-	test(name, async ({ page, viewport, colorScheme }) => {
+	test(name, async ({ page, viewport }, { project }) => {
+		const isLargeText = project.name.endsWith("large-text");
+		if (isLargeText) await page.route("**/index-*.js", reportLargeFontScale);
 		const devTools = await page.context().newCDPSession(page);
 		await devTools.send("Emulation.setSafeAreaInsetsOverride", {
 			insets: INSETS_BY_WIDTH[viewport.width],
 		});
 		await openScenario(page, scenario);
+		if (isLargeText) await page.evaluate(applyLargeText);
 		await page.waitForTimeout(ANIMATION_DURATION_MS);
-		await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
-
-		if (colorScheme === "light") {
-			await page.evaluate(applyLargeText);
-			await page.waitForTimeout(ANIMATION_DURATION_MS / 2);
-			await page.screenshot({ path: `screenshots/${viewport.width}-large-text/${name}.png` });
-		}
+		await page.screenshot({ path: `${project.name.replace("-", "/")}/${name}.png` });
 	});
 }
