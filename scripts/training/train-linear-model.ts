@@ -24,7 +24,7 @@ export function trainLinearModel<ClassName extends string>(
 			example.classNames.includes(className) ? 1 / example.classNames.length : 0,
 		),
 	}));
-	const candidateWeights = fitWeights(encodedExamples, listRecurringFeatures(encodedExamples));
+	const candidateWeights = fitWeights(encodedExamples, selectRecurringFeatures(encodedExamples));
 	const selectedNames = selectLargestFeatures(candidateWeights, maxFeatureCount);
 	const weightsByFeature = fitWeights(encodedExamples, selectedNames);
 	return {
@@ -33,7 +33,7 @@ export function trainLinearModel<ClassName extends string>(
 	};
 }
 
-function listRecurringFeatures(examples: EncodedExample[]): Set<string> {
+function selectRecurringFeatures(examples: EncodedExample[]): Set<string> {
 	const names = examples.flatMap(({ features }) => features.map(({ name }) => name));
 	const entries = [...countOccurrences(names)].filter(([, count]) => count > 1);
 	return new Set(entries.map(([name]) => name));

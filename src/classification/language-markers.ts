@@ -29,12 +29,12 @@ export const NON_ENGLISH_WORDS_BY_LANGUAGE: Record<string, string> = {
 };
 
 /** English words that are also frequent in a language above, so they are evidence for neither. */
-export const AMBIGUOUS_WORDS = `a am an as come die do ha he in is la ma main man mat me met mi no o
-	on pace rust so son te to was will y ya e de da na le el al en con non ton band ben dan mam di dat ho mon sin
-		stare bas ab`;
+export const AMBIGUOUS_WORDS = `a ab al am an as band bas ben come con da dan dat de di die do e
+	el en ha he ho in is la le ma main mam man mat me met mi mon na no non o on pace rust sin so son
+	stare te to ton was will y ya`;
 
 /** English that the word vector table lacks, mostly slang and regional words. */
-export const ADDITIONAL_ENGLISH_WORDS = `i lol lmao lmfao smh smfh fml bruh bro fr ong istg stg nah nope naw ugh
-	argh omfg wth ffs sus lowkey highkey deadass finna periodt innit yaar arre arrey bhai didi ji acha
-	achha prepone lah leh lor abeg dey wahala wetin oga sha sef abi jare joor una dem wey sabi comot
-	vex haba biko omo oya pikin yuh nuh fi cannae dinnae nae wee aye`;
+export const ADDITIONAL_ENGLISH_WORDS = `abeg abi acha achha argh arre arrey aye bhai biko bro
+	bruh cannae comot deadass dem dey didi dinnae ffs fi finna fml fr haba highkey i innit istg jare
+	ji joor lah leh lmao lmfao lol lor lowkey nae nah naw nope nuh oga omfg omo ong oya periodt pikin
+	prepone sabi sef sha smfh smh stg sus ugh una vex wahala wee wetin wey wth yaar yuh`;
