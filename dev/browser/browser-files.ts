@@ -2,9 +2,9 @@ import type { Files } from "@/src/services/files";
 
 /** Exports by download and imports by file input. A browser keeps no temporary files. */
 export const browserFiles: Files = {
-	async shareJsonFile(fileName, fileText) {
+	async shareJsonFile(fileName, textChunks) {
 		const link = document.createElement("a");
-		link.href = URL.createObjectURL(new Blob([fileText], { type: "application/json" }));
+		link.href = URL.createObjectURL(new Blob(textChunks, { type: "application/json" }));
 		link.download = fileName;
 		link.click();
 		URL.revokeObjectURL(link.href);

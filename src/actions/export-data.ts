@@ -1,6 +1,6 @@
 import { type ExportRow, selectExportPage } from "@/src/database/export-queries";
 import { countSavedVents } from "@/src/database/history-queries";
-import { serializeExportFile } from "@/src/domain/export-file";
+import { EXPORT_FOOTER, formatExportHeader, VENT_SEPARATOR } from "@/src/domain/export-file";
 import { formatLocalDate } from "@/src/domain/plan";
 import type { ActionContext } from "./action-context";
 
@@ -12,20 +12,23 @@ export async function exportData(
 	context: ActionContext,
 	onProgress?: ProgressListener,
 ): Promise<number> {
-	const rows: ExportRow[] = [];
+	const now = context.getCurrentTime();
+	const textChunks = [formatExportHeader(now)];
+	let exportedCount = 0;
 	await context.database.read(async (session) => {
 		const ventCount = await countSavedVents(session);
-		while (rows.length < ventCount) {
-			rows.push(...(await selectExportPage(session, rows.at(-1) ?? null)));
-			onProgress?.(rows.length / ventCount);
+		let rows: ExportRow[] = [];
+		while (exportedCount < ventCount) {
+			rows = await selectExportPage(session, rows.at(-1) ?? null);
+			if (exportedCount > 0) textChunks.push(VENT_SEPARATOR);
+			textChunks.push(rows.map((row) => row.ventJson).join(VENT_SEPARATOR));
+			exportedCount += rows.length;
+			onProgress?.(exportedCount / ventCount);
 		}
 	});
-
-	const now = context.getCurrentTime();
-	const serializedVents = rows.map((row) => row.ventJson);
-	const fileText = serializeExportFile(serializedVents, now);
+	textChunks.push(EXPORT_FOOTER);
 	await context.appLock.runSystemPrompt(() =>
-		context.files.shareJsonFile(`leeway-${formatLocalDate(now)}.json`, fileText),
+		context.files.shareJsonFile(`leeway-${formatLocalDate(now)}.json`, textChunks),
 	);
-	return rows.length;
+	return exportedCount;
 }

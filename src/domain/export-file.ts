@@ -74,13 +74,13 @@ export type ExportedVent = z.infer<typeof ventSchema>;
 
 export type RecordCounts = { ventCount: number; replyCount: number; sealCount: number };
 
-/** Each of serializedVents is the JSON of an ExportedVent, and becomes one line of the file. */
-export function serializeExportFile(serializedVents: string[], now: Date): string {
-	const header = `"format":"${FORMAT_NAME}","version":${FORMAT_VERSION},"exportedAt":"${now.toISOString()}"`;
-	const ventParts = serializedVents.flatMap((json, index) => [index === 0 ? "\n" : ",\n", json]);
-	// A single join, because each further concatenation would copy the whole text.
-	return [`{${header},"vents":[`, ...ventParts, "\n]}\n"].join("");
+/** An export file is this header, the serialized vents joined by VENT_SEPARATOR, and EXPORT_FOOTER. */
+export function formatExportHeader(now: Date): string {
+	return `{"format":"${FORMAT_NAME}","version":${FORMAT_VERSION},"exportedAt":"${now.toISOString()}","vents":[\n`;
 }
+
+export const VENT_SEPARATOR = ",\n";
+export const EXPORT_FOOTER = "\n]}\n";
 
 function parseJson(fileText: string): unknown {
 	try {

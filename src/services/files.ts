@@ -17,7 +17,7 @@ export type PickedFile = {
 
 export interface Files {
 	/** Writes a temporary file, opens the share sheet for it, and deletes it afterwards. */
-	shareJsonFile(fileName: string, fileText: string): Promise<void>;
+	shareJsonFile(fileName: string, textChunks: string[]): Promise<void>;
 	/** Resolves with null if the user cancels. */
 	pickFile(): Promise<PickedFile | null>;
 	deleteExports(): void;
@@ -29,14 +29,14 @@ function deleteIfExists(entry: Directory | File): void {
 }
 
 export const deviceFiles: Files = {
-	async shareJsonFile(fileName, fileText) {
+	async shareJsonFile(fileName, textChunks) {
 		// One directory per export, so that a delayed deletion cannot hit a later export.
 		const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, String(Date.now()));
 		try {
 			directory.create({ intermediates: true });
 			const file = new File(directory, fileName);
 			file.create();
-			file.write(fileText);
+			for (const chunk of textChunks) file.write(chunk, { append: true });
 			await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
 		} finally {
 			setTimeout(() => deleteIfExists(directory), EXPORT_RETENTION_MS);

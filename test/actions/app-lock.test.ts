@@ -55,10 +55,10 @@ test.each([
 	app.services.appLifecycle.reportsPromptsAsBackground = true;
 	const service = app.services[serviceName];
 	const originalMethod = service[methodName];
-	const prompt = jest.spyOn(service, methodName).mockImplementation(() => {
+	const prompt = jest.spyOn(service, methodName).mockImplementation((...parameters) => {
 		app.store.setState({ appState: "background" });
 		app.store.setState({ appState: "active" });
-		return originalMethod();
+		return originalMethod(...parameters);
 	});
 	await unlockApp(app.context);
 	await action(app.context);

@@ -106,7 +106,7 @@ test("the server key is deleted and the database key stays", async () => {
 
 test("recordings and export files are deleted", async () => {
 	app.files.recordingUris = ["file:///recording.m4a"];
-	await app.files.shareJsonFile("export.json", "{}");
+	await app.files.shareJsonFile("export.json", ["{}"]);
 	await deleteAllData(app.context);
 	expect(app.files).toMatchObject({ recordingUris: [], sharedFiles: [] });
 });

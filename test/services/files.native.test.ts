@@ -13,19 +13,19 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => deviceFiles.deleteExports());
 
 test("the share sheet receives a file with the export's text", async () => {
-	await deviceFiles.shareJsonFile("export.json", '{"label":"Zoë"}');
+	await deviceFiles.shareJsonFile("export.json", ['{"label":', '"Zoë"}']);
 	expect(await getSharedFile().text()).toBe('{"label":"Zoë"}');
 });
 
 test("the export file outlasts the share sheet only on Android", async () => {
-	await deviceFiles.shareJsonFile("export.json", "{}");
+	await deviceFiles.shareJsonFile("export.json", ["{}"]);
 	jest.advanceTimersByTime(1000);
 	expect(getSharedFile().exists).toBe(Platform.OS === "android");
 });
 
 test("the export file is deleted even if sharing fails", async () => {
 	shareAsync.mockRejectedValueOnce(new Error("Sharing failed"));
-	await expect(deviceFiles.shareJsonFile("export.json", "{}")).rejects.toThrow("Sharing failed");
+	await expect(deviceFiles.shareJsonFile("export.json", ["{}"])).rejects.toThrow("Sharing failed");
 	jest.runAllTimers();
 	expect(getSharedFile().exists).toBe(false);
 });

@@ -13,8 +13,8 @@ export function createMemoryFiles(): MemoryFiles {
 		sharedFiles: [],
 		pickedFileText: null,
 		recordingUris: [],
-		async shareJsonFile(fileName, fileText) {
-			files.sharedFiles.push({ fileName, fileText });
+		async shareJsonFile(fileName, textChunks) {
+			files.sharedFiles.push({ fileName, fileText: textChunks.join("") });
 		},
 		async pickFile() {
 			const fileText = files.pickedFileText;
