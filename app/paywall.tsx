@@ -1,17 +1,16 @@
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { navigateBack } from "@/components/navigation/navigate";
 import { ProBenefits } from "@/components/paywall/pro-benefits";
 import { PurchaseActions } from "@/components/paywall/purchase-actions";
 import { Backdrop } from "@/components/ui/backdrop";
-import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { usePlan } from "@/hooks/preloaded-queries";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+import { navigateBack } from "@/src/navigation/navigate";
 import { SPACING } from "@/theme/layout";
 
 export default function PaywallScreen(): ReactNode {
@@ -31,7 +30,7 @@ export default function PaywallScreen(): ReactNode {
 					<IconButton icon={X} label="Close" background="background" onPress={navigateBack} />
 				</View>
 			}
-			footer={isPro ? <Button label="Continue" onPress={navigateBack} /> : <PurchaseActions />}
+			footer={<PurchaseActions />}
 		>
 			<View style={styles.gradientSpace} />
 			<View style={styles.heading}>

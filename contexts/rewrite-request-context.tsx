@@ -5,7 +5,7 @@ import type { ActionContext } from "@/src/actions/action-context";
 import { changeIntent, regenerateReplies, rewriteVent } from "@/src/actions/rewrite";
 import type { EngineId } from "@/src/domain/engine";
 import type { Intent } from "@/src/domain/intent";
-import { useActionContext } from "./database-context";
+import { useActionContext } from "./action-context";
 import { useRequiredContext } from "./use-required-context";
 
 export type RewriteRequest =

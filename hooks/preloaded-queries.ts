@@ -5,7 +5,7 @@ import {
 } from "@tanstack/react-query";
 import { millisecondsInHour } from "date-fns/constants";
 import { endOfDay } from "date-fns/endOfDay";
-import { useActionContext } from "@/contexts/database-context";
+import { useActionContext } from "@/contexts/action-context";
 import type { ActionContext } from "@/src/actions/action-context";
 import { getDraftReplies } from "@/src/actions/draft";
 import { type EngineStatus, getEngineStatus } from "@/src/actions/engines";

@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { useActionContext } from "@/contexts/database-context";
+import { useActionContext } from "@/contexts/action-context";
 import type { ActionContext } from "@/src/actions/action-context";
 import { getCustomServer } from "@/src/actions/custom-server";
 import {

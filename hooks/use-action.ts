@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useRef } from "react";
-import { getErrorMessage } from "@/components/error-messages";
-import { useActionContext } from "@/contexts/database-context";
+import { useActionContext } from "@/contexts/action-context";
 import { useShowSnackbar } from "@/contexts/snackbar-context";
 import type { ActionContext } from "@/src/actions/action-context";
+import { getErrorMessage } from "@/src/messages/error-messages";
 import { invalidateDatabaseQueries } from "./query-client";
 
 type ActionOptions<Result> = {

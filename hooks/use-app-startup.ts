@@ -11,19 +11,20 @@ import { preloadQueries } from "./preloaded-queries";
 import { createQueryClient } from "./query-client";
 
 type Startup =
-	| { status: "loading" | "failed" }
+	| { status: "loading" | "database_unreadable" }
+	| { status: "failed"; error: unknown }
 	| { status: "ready"; context: ActionContext; queryClient: QueryClient };
 
 async function startApp(services: Services): Promise<Startup> {
 	const context = await openActionContext(services).catch(() => null);
-	if (!context) return { status: "failed" };
+	if (!context) return { status: "database_unreadable" };
 	try {
 		const queryClient = createQueryClient();
 		await preloadQueries(queryClient, context);
 		return { status: "ready", context, queryClient };
-	} catch {
+	} catch (error) {
 		await closeActionContext(context);
-		return { status: "failed" };
+		return { status: "failed", error };
 	}
 }
 

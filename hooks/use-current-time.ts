@@ -2,7 +2,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { useActionContext } from "@/contexts/database-context";
+import { useActionContext } from "@/contexts/action-context";
 
 /** Returns the time, updated every intervalMs while the calling screen is visible. */
 export function useCurrentTime(intervalMs: number = millisecondsInMinute): Date {

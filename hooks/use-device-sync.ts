@@ -1,6 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { useActionContext } from "@/contexts/database-context";
+import { useActionContext } from "@/contexts/action-context";
 import { deleteTemporaryFiles } from "@/src/actions/delete-data";
 import { reconcileReminders } from "@/src/actions/reminders";
 import { refreshEntitlement } from "@/src/actions/subscription";

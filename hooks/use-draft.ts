@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { useActionContext } from "@/contexts/database-context";
+import { useActionContext } from "@/contexts/action-context";
 import { useShowSnackbar } from "@/contexts/snackbar-context";
 import { updateDraft } from "@/src/actions/draft";
 import type { DraftContent } from "@/src/domain/draft";

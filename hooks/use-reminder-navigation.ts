@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { openSeal } from "@/components/navigation/navigate";
 import { useServices } from "@/contexts/services-context";
+import { openSeal } from "@/src/navigation/navigate";
 
 /** Opens the seal of a tapped reminder. The seal screen redirects if that seal is gone. */
 export function useReminderNavigation(): void {

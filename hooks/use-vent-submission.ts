@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { ACTION_ERROR_MESSAGES } from "@/components/error-messages";
-import { useActionContext } from "@/contexts/database-context";
+import { useActionContext } from "@/contexts/action-context";
 import { useRewriteRequest } from "@/contexts/rewrite-request-context";
 import { useShowSnackbar } from "@/contexts/snackbar-context";
 import { getVentInput } from "@/src/domain/draft";
 import type { EngineId } from "@/src/domain/engine";
 import { getRemainingRewriteCount } from "@/src/domain/plan";
 import { findVentInputError } from "@/src/domain/vent-input";
+import { ACTION_ERROR_MESSAGES } from "@/src/messages/error-messages";
 import { detectSafetyConcern, type SafetyConcern } from "@/src/safety/detect-safety-concern";
 import { playHaptic } from "@/src/services/haptics";
 import { useIsOnline } from "./device-queries";

@@ -4,12 +4,12 @@ import { type ReactNode, useDeferredValue, useState } from "react";
 import { HistoryList } from "@/components/history/history-list";
 import { LockedEntriesBanner } from "@/components/history/locked-entries-banner";
 import { SearchField } from "@/components/history/search-field";
-import { navigateToTab } from "@/components/navigation/navigate";
 import { Button } from "@/components/ui/button";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { StatusMessage } from "@/components/ui/status-message";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { useHistory } from "@/hooks/screen-queries";
+import { navigateToTab } from "@/src/navigation/navigate";
 
 export default function HistoryScreen(): ReactNode {
 	const [query, setQuery] = useState("");

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { navigateToTab } from "@/components/navigation/navigate";
 import { SealList } from "@/components/seals/seal-list";
 import { SealProgressChart } from "@/components/seals/seal-progress-chart";
 import { Button } from "@/components/ui/button";
@@ -8,6 +7,7 @@ import { StatusMessage } from "@/components/ui/status-message";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { CountdownProvider } from "@/contexts/countdown-context";
 import { useActiveSeals } from "@/hooks/preloaded-queries";
+import { navigateToTab } from "@/src/navigation/navigate";
 
 export default function SealsScreen(): ReactNode {
 	const seals = useActiveSeals();

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { SavedVentDetail } from "@/components/history/saved-vent-detail";
-import { openPaywall } from "@/components/navigation/navigate";
 import { TabRedirect } from "@/components/navigation/tab-redirect";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
@@ -10,6 +9,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { StatusMessage } from "@/components/ui/status-message";
 import { useSavedVent } from "@/hooks/screen-queries";
 import { FREE_HISTORY_LIMIT } from "@/src/domain/plan";
+import { openPaywall } from "@/src/navigation/navigate";
 
 export default function SavedVentScreen(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>();

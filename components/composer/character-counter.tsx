@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { formatNumber } from "@/components/format-count";
 import { Text } from "@/components/ui/text";
 import { countCodePoints } from "@/src/domain/text";
+import { formatNumber } from "@/src/messages/format-count";
 
 export function CharacterCounter({
 	text,

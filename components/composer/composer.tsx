@@ -6,7 +6,6 @@ import {
 	View,
 } from "react-native";
 import { Divider } from "react-native-paper";
-import { ACTION_ERROR_MESSAGES } from "@/components/error-messages";
 import { Card } from "@/components/ui/card";
 import { ErrorText } from "@/components/ui/error-text";
 import { Row } from "@/components/ui/row";
@@ -15,6 +14,7 @@ import { useDraft, useUpdateDraft } from "@/hooks/use-draft";
 import { useIsKeyboardCompact } from "@/hooks/use-is-keyboard-compact";
 import { getVentInput } from "@/src/domain/draft";
 import { findVentInputError, MAX_VENT_LENGTH } from "@/src/domain/vent-input";
+import { ACTION_ERROR_MESSAGES } from "@/src/messages/error-messages";
 import { SIZES, SPACING } from "@/theme/layout";
 import { CharacterCounter } from "./character-counter";
 import { DraftChips } from "./draft-chips";

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { ACTION_ERROR_MESSAGES } from "@/components/error-messages";
 import { Card } from "@/components/ui/card";
 import { Note } from "@/components/ui/note";
 import { Sheet } from "@/components/ui/sheet";
@@ -10,6 +9,7 @@ import { useDraft } from "@/hooks/use-draft";
 import { anonymizeText } from "@/src/anonymization/anonymize-text";
 import { getVentInput } from "@/src/domain/draft";
 import { findVentInputError } from "@/src/domain/vent-input";
+import { ACTION_ERROR_MESSAGES } from "@/src/messages/error-messages";
 
 export function RequestPreviewSheet({ onClose }: { onClose: () => void }): ReactNode {
 	const { getRegion } = useServices();

@@ -1,9 +1,9 @@
 import Archive from "lucide-react-native/icons/archive";
 import type { ReactNode } from "react";
-import { formatCount } from "@/components/format-count";
-import { openPaywall } from "@/components/navigation/navigate";
 import { Banner } from "@/components/ui/banner";
 import { useLockedVentCount } from "@/hooks/screen-queries";
+import { formatCount } from "@/src/messages/format-count";
+import { openPaywall } from "@/src/navigation/navigate";
 
 export function LockedEntriesBanner({ isSearching }: { isSearching: boolean }): ReactNode {
 	const lockedCount = useLockedVentCount();

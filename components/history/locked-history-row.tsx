@@ -1,13 +1,13 @@
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { openPaywall } from "@/components/navigation/navigate";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { formatDate } from "@/src/domain/time-format";
+import { openPaywall } from "@/src/navigation/navigate";
 import { RADII, SPACING } from "@/theme/layout";
 import { createStyleHook } from "@/theme/theme-context";
 import type { HistoryRowProps } from "./history-row";

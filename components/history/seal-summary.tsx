@@ -1,6 +1,5 @@
 import Orbit from "lucide-react-native/icons/orbit";
 import type { ReactNode } from "react";
-import { openSeal } from "@/components/navigation/navigate";
 import { SendButtons } from "@/components/replies/send-buttons";
 import { TIER_PRESENTATION } from "@/components/replies/tier-presentation";
 import { SealStateTag } from "@/components/seals/seal-state-tag";
@@ -12,6 +11,7 @@ import { useCurrentTime } from "@/hooks/use-current-time";
 import type { SealWithTier } from "@/src/database/seal-queries";
 import { isFinalSealState } from "@/src/domain/seal";
 import { formatDateTime } from "@/src/domain/time-format";
+import { openSeal } from "@/src/navigation/navigate";
 
 export function SealSummary({ seal }: { seal: SealWithTier }): ReactNode {
 	const isFinal = isFinalSealState(seal.state);

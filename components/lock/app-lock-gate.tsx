@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { Backdrop } from "@/components/ui/backdrop";
 import { Logo } from "@/components/ui/logo";
-import { useActionContext } from "@/contexts/database-context";
+import { useActionContext } from "@/contexts/action-context";
 import { useSettings } from "@/hooks/preloaded-queries";
 import { createStyleHook } from "@/theme/theme-context";
 import { LockScreen } from "./lock-screen";

@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { formatCount } from "@/components/format-count";
+import { formatCount } from "@/src/messages/format-count";
 import type { BillingPeriod } from "@/src/services/billing/billing";
 
 export const STORE_NAME = Platform.OS === "android" ? "Google Play" : "the App Store";

@@ -2,8 +2,8 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import KeyRound from "lucide-react-native/icons/key-round";
 import MessageCircleOff from "lucide-react-native/icons/message-circle-off";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { getErrorMessage } from "@/components/error-messages";
 import type { BannerContent } from "@/components/ui/banner";
+import { getErrorMessage } from "@/src/messages/error-messages";
 import { RewriteError, type RewriteErrorKind } from "@/src/rewrite/rewrite-error";
 
 const FAILURE_MESSAGES: Record<RewriteErrorKind, BannerContent> = {

@@ -1,9 +1,9 @@
 import Languages from "lucide-react-native/icons/languages";
 import type { ReactNode } from "react";
-import { navigateToTab } from "@/components/navigation/navigate";
 import { Banner } from "@/components/ui/banner";
 import { Screen } from "@/components/ui/screen";
 import { useRewriteRequest } from "@/contexts/rewrite-request-context";
+import { useShowSnackbar } from "@/contexts/snackbar-context";
 import { usePlan } from "@/hooks/preloaded-queries";
 import { useAction } from "@/hooks/use-action";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -13,6 +13,7 @@ import { isNonEnglishText } from "@/src/classification/detect-non-english";
 import type { Intent } from "@/src/domain/intent";
 import { getRemainingRewriteCount } from "@/src/domain/plan";
 import type { VentWithReplies } from "@/src/domain/vent";
+import { navigateToTab } from "@/src/navigation/navigate";
 import { playHaptic } from "@/src/services/haptics";
 import { GenerationCaption } from "./generation-caption";
 import { IntentChips } from "./intent-chips";
@@ -25,7 +26,13 @@ export function LoadedResults({ vent, replies }: VentWithReplies): ReactNode {
 	const { state, startRequest } = useRewriteRequest();
 	const plan = usePlan();
 	const pager = useGenerationPager(replies);
-	const save = useAction(saveVent, { onSuccess: () => navigateToTab("/") });
+	const showSnackbar = useShowSnackbar();
+	const save = useAction(saveVent, {
+		onSuccess() {
+			navigateToTab("/");
+			showSnackbar({ message: "Saved to your Vault." });
+		},
+	});
 	const { intent = "general", engine } = pager.replies[0] ?? {};
 	const isRegenerating = state.status === "pending" && state.request.type === "regenerate";
 	useAnnouncement(state.status === "idle" ? "Three replies are ready" : null);

@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import Pencil from "lucide-react-native/icons/pencil";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
@@ -48,7 +48,14 @@ export function MessageCard({ tier, text, onEdit, onUse }: Props): ReactNode {
 					style={{ minHeight: textHeight + TEXT_STYLES.body.lineHeight }}
 				/>
 			) : (
-				<Text onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}>{text}</Text>
+				<Pressable
+					accessible={false}
+					tabIndex={-1}
+					onPress={startEditing}
+					onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}
+				>
+					<Text>{text}</Text>
+				</Pressable>
 			)}
 			<Row gap={0}>
 				<Row wraps style={styles.sendButtons}>

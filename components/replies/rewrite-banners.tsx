@@ -1,13 +1,13 @@
 import Moon from "lucide-react-native/icons/moon";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
-import { openPaywall } from "@/components/navigation/navigate";
 import { Banner } from "@/components/ui/banner";
 import { useRewriteRequest } from "@/contexts/rewrite-request-context";
 import { useIsOnline } from "@/hooks/device-queries";
 import { useEngineStatus, usePlan } from "@/hooks/preloaded-queries";
 import { ActionError } from "@/src/domain/action-error";
 import { getRemainingRewriteCount } from "@/src/domain/plan";
+import { openPaywall } from "@/src/navigation/navigate";
 import { getFailureMessage } from "./failure-messages";
 
 const NUMBER_WORDS = "zero one two three four five six seven eight nine ten".split(" ");

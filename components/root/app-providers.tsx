@@ -3,7 +3,7 @@ import { useFonts } from "expo-font";
 import { hideAsync } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 import { AppLockGate } from "@/components/lock/app-lock-gate";
-import { DatabaseContext } from "@/contexts/database-context";
+import { ActionContextProvider } from "@/contexts/action-context";
 import { RewriteRequestProvider } from "@/contexts/rewrite-request-context";
 import { useServices } from "@/contexts/services-context";
 import { SnackbarProvider } from "@/contexts/snackbar-context";
@@ -26,9 +26,11 @@ export function AppProviders({ children, onRestart }: Props): ReactNode {
 	}, [isLoading]);
 
 	if (isLoading) return null;
+	// The error boundary takes other failures, so that an intact database is never offered for erasure.
+	if (startup.status === "failed") throw startup.error;
 	if (startup.status !== "ready") return <RecoveryScreen onRestart={onRestart} />;
 	return (
-		<DatabaseContext value={startup.context}>
+		<ActionContextProvider value={startup.context}>
 			<QueryClientProvider client={startup.queryClient}>
 				<PreferredThemeProvider>
 					<SnackbarProvider>
@@ -38,7 +40,7 @@ export function AppProviders({ children, onRestart }: Props): ReactNode {
 					</SnackbarProvider>
 				</PreferredThemeProvider>
 			</QueryClientProvider>
-		</DatabaseContext>
+		</ActionContextProvider>
 	);
 }
 

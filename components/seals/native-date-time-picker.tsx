@@ -1,13 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { type ComponentType, type ReactNode, use, useEffect, useEffectEvent } from "react";
 import { Platform, StyleSheet } from "react-native";
-import { getErrorMessage } from "@/components/error-messages";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { DateTimePickerProps } from "@/contexts/services-context";
 import { useShowSnackbar } from "@/contexts/snackbar-context";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { formatDateTime } from "@/src/domain/time-format";
+import { getErrorMessage } from "@/src/messages/error-messages";
 import { SIZES } from "@/theme/layout";
 import { ColorSchemeContext } from "@/theme/theme-context";
 

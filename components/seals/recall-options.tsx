@@ -2,7 +2,6 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { openPaywall } from "@/components/navigation/navigate";
 import { Icon } from "@/components/ui/icon";
 import { Radio } from "@/components/ui/radio";
 import { Tag } from "@/components/ui/tag";
@@ -11,6 +10,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useServices } from "@/contexts/services-context";
 import { usePlan } from "@/hooks/preloaded-queries";
 import { getRecallBounds } from "@/src/domain/recall";
+import { openPaywall } from "@/src/navigation/navigate";
 import { RADII, SIZES, SPACING } from "@/theme/layout";
 import { createStyleHook } from "@/theme/theme-context";
 

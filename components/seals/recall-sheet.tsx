@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ACTION_ERROR_MESSAGES, getErrorMessage } from "@/components/error-messages";
 import { Button } from "@/components/ui/button";
 import { ErrorText } from "@/components/ui/error-text";
 import { FlexItem } from "@/components/ui/flex-item";
@@ -11,6 +10,7 @@ import { useCurrentTime } from "@/hooks/use-current-time";
 import type { ActionContext } from "@/src/actions/action-context";
 import { findRecallError, type Recall, type RecallPresetHours } from "@/src/domain/recall";
 import { formatDateTime, formatRelativeDay } from "@/src/domain/time-format";
+import { ACTION_ERROR_MESSAGES, getErrorMessage } from "@/src/messages/error-messages";
 import { playHaptic } from "@/src/services/haptics";
 import { SPACING } from "@/theme/layout";
 import { CustomRecallOption, PresetRecallOption } from "./recall-options";

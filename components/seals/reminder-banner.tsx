@@ -2,7 +2,7 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { Banner } from "@/components/ui/banner";
-import { useActionContext } from "@/contexts/database-context";
+import { useActionContext } from "@/contexts/action-context";
 import { useAction } from "@/hooks/use-action";
 import { enableReminders } from "@/src/actions/reminders";
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { openSeal } from "@/components/navigation/navigate";
 import { TIER_PRESENTATION } from "@/components/replies/tier-presentation";
 import { Card } from "@/components/ui/card";
 import { FlexItem } from "@/components/ui/flex-item";
@@ -10,6 +9,7 @@ import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import type { SealWithTier } from "@/src/database/seal-queries";
 import { formatDateTime } from "@/src/domain/time-format";
+import { openSeal } from "@/src/navigation/navigate";
 import { useColors } from "@/theme/theme-context";
 import { Countdown } from "./countdown";
 import { ProgressRing } from "./progress-ring";

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from "react";
-import { navigateToTab } from "@/components/navigation/navigate";
 import { TIER_PRESENTATION } from "@/components/replies/tier-presentation";
 import { Card } from "@/components/ui/card";
 import { SectionTitle } from "@/components/ui/section-title";
@@ -11,6 +10,7 @@ import { createSeal } from "@/src/actions/seals";
 import { getPresetRecallTime, RECALL_PRESET_HOURS } from "@/src/domain/recall";
 import type { Tier } from "@/src/domain/tier";
 import { getReplyText, type Reply } from "@/src/domain/vent";
+import { navigateToTab } from "@/src/navigation/navigate";
 import { RecallSheet } from "./recall-sheet";
 import { TierSelector } from "./tier-selector";
 

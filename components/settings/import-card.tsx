@@ -1,11 +1,11 @@
 import Download from "lucide-react-native/icons/download";
 import { type ReactNode, useState } from "react";
-import { getErrorMessage } from "@/components/error-messages";
-import { formatCount } from "@/components/format-count";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { useAction } from "@/hooks/use-action";
 import { type ImportResult, importData } from "@/src/actions/import-data";
+import { getErrorMessage } from "@/src/messages/error-messages";
+import { formatCount } from "@/src/messages/format-count";
 import { TransferCard } from "./transfer-card";
 
 function describeImport({

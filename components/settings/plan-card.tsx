@@ -1,7 +1,6 @@
 import { type ReactNode, useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
-import { openPaywall } from "@/components/navigation/navigate";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { FlexItem } from "@/components/ui/flex-item";
@@ -14,6 +13,7 @@ import { useCurrentTime } from "@/hooks/use-current-time";
 import { manageSubscription } from "@/src/actions/subscription";
 import { getRemainingRewriteCount, type Plan } from "@/src/domain/plan";
 import { formatDate } from "@/src/domain/time-format";
+import { openPaywall } from "@/src/navigation/navigate";
 import { SPACING } from "@/theme/layout";
 import { useColors } from "@/theme/theme-context";
 

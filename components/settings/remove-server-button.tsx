@@ -1,10 +1,10 @@
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
-import { navigateBack } from "@/components/navigation/navigate";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { IconButton } from "@/components/ui/icon-button";
 import { useAction } from "@/hooks/use-action";
 import { removeCustomServer } from "@/src/actions/custom-server";
+import { navigateBack } from "@/src/navigation/navigate";
 
 export function RemoveServerButton(): ReactNode {
 	const [isConfirming, setIsConfirming] = useState(false);

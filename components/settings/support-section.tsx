@@ -3,13 +3,15 @@ import FileText from "lucide-react-native/icons/file-text";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactNode } from "react";
+import { RestoreBanner } from "@/components/paywall/restore-banner";
 import { ListGroup } from "@/components/ui/list-group";
 import { ButtonListRow } from "@/components/ui/list-row";
 import { SectionTitle } from "@/components/ui/section-title";
-import { useRestorePurchases } from "@/hooks/use-restore-purchases";
+import { useAction } from "@/hooks/use-action";
+import { restorePurchases } from "@/src/actions/subscription";
 
 export function SupportSection(): ReactNode {
-	const restore = useRestorePurchases();
+	const restore = useAction(restorePurchases, { rendersError: true });
 	return (
 		<>
 			<SectionTitle>Support</SectionTitle>
@@ -31,6 +33,7 @@ export function SupportSection(): ReactNode {
 					onPress={restore.run}
 				/>
 			</ListGroup>
+			<RestoreBanner restore={restore} />
 		</>
 	);
 }

@@ -12,4 +12,5 @@ export function FlexItem({ minWidth, style, ...viewProps }: Props): ReactNode {
 	return <View {...viewProps} style={[styles.item, { flexBasis: minWidth * fontScale }, style]} />;
 }
 
-const styles = StyleSheet.create({ item: { flexGrow: 1, flexShrink: 1 } });
+// No flexShrink: Yoga ignores the flexBasis of a row's only child that both grows and shrinks.
+const styles = StyleSheet.create({ item: { flexGrow: 1, maxWidth: "100%" } });

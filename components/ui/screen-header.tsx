@@ -1,7 +1,7 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { navigateBack } from "@/components/navigation/navigate";
+import { navigateBack } from "@/src/navigation/navigate";
 import { RADII, SIZES, SPACING } from "@/theme/layout";
 import { useColors } from "@/theme/theme-context";
 import { IconButton } from "./icon-button";

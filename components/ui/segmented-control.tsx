@@ -59,7 +59,7 @@ const useStyles = createStyleHook((colors) => ({
 	},
 	target: { minHeight: SIZES.touchTarget, paddingVertical: 6 },
 	segment: {
-		flexGrow: 1,
+		minHeight: 32,
 		justifyContent: "center",
 		paddingHorizontal: 11,
 		borderRadius: RADII.pill,

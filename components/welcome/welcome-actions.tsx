@@ -26,8 +26,8 @@ export function WelcomeActions(): ReactNode {
 			{server && (
 				<Card background="background" style={styles.notice}>
 					<Text variant="caption" color="textSecondary" isCentered>
-						To write replies, your vent goes to {server.host} without emails, phone numbers or who
-						it’s about.
+						Replies come from {server.host}. It gets your vent with emails, phone numbers and the
+						name you label it with hidden.
 					</Text>
 					<Chip
 						icon={Smartphone}

@@ -56,7 +56,7 @@ const SAMPLE_FACTORIES: Record<SampleDataName, () => SampleVent[]> = {
 	],
 };
 
-export async function buildSampleVent(
+async function buildSampleVent(
 	sample: SampleVent,
 	id: string,
 	nowMs: number,

@@ -20,14 +20,16 @@ function applyLargeText() {
 		while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
 		return fiber?.memoizedProps.maxFontSizeMultiplier ?? 1;
 	}
-	const scaledStyles = [...document.querySelectorAll("[dir], input, textarea")].map((element) => {
-		const { fontSize, lineHeight } = getComputedStyle(element);
-		const scale = findMaxScale(element);
-		return [
-			element,
-			{ fontSize: `calc(${fontSize} * ${scale})`, lineHeight: `calc(${lineHeight} * ${scale})` },
-		];
-	});
+	const scaledStyles = [...document.querySelectorAll("[dir], [dir] > span, input, textarea")].map(
+		(element) => {
+			const { fontSize, lineHeight } = getComputedStyle(element);
+			const scale = findMaxScale(element);
+			return [
+				element,
+				{ fontSize: `calc(${fontSize} * ${scale})`, lineHeight: `calc(${lineHeight} * ${scale})` },
+			];
+		},
+	);
 	for (const [element, style] of scaledStyles) Object.assign(element.style, style);
 }
 

@@ -70,6 +70,16 @@ describe("the error boundary", () => {
 		expect(screen.queryByText(/borrow money/)).not.toBeOnTheScreen();
 	});
 
+	test("takes a startup failure outside the database, without offering a fresh start", async () => {
+		const getDailyRewriteLimit = () => {
+			throw new Error("Invalid dailyRewriteLimit");
+		};
+		jest.spyOn(console, "error").mockImplementationOnce(() => {});
+		await renderApp({ services: { flags: { getDailyRewriteLimit } } });
+		expect(queryHeading("Something went wrong")).toBeOnTheScreen();
+		expect(queryButton("Start fresh")).not.toBeOnTheScreen();
+	});
+
 	test("restarts the app with the draft intact", async () => {
 		await renderCrashedApp();
 		await pressButton("Try again");

@@ -118,7 +118,7 @@ test("a blocked microphone replaces the button with a hint", async () => {
 
 test("allowing the microphone in system settings restores the button", async () => {
 	await renderApp({ fakeState: { microphonePermission: "blocked" } });
-	await pressButton("Open settings");
+	await pressButton("Allow in system settings");
 	expect(queryButton("Speak instead")).toBeOnTheScreen();
 });
 

@@ -68,7 +68,7 @@ export const SETTINGS_SCENARIOS = {
 	"paywall-nothing-to-restore": {
 		tab,
 		steps: ["See Pro", "Restore"],
-		expected: "Nothing to restore on this account.",
+		expected: "Nothing to restore",
 	},
 	settings: { tab, expected: "Free plan" },
 	"settings-pro": { tab, fakes: { entitlementMode: "pro" }, expected: "Leeway Pro" },

@@ -2,9 +2,11 @@ import { createContext } from "react";
 import type { ActionContext } from "@/src/actions/action-context";
 import { useRequiredContext } from "./use-required-context";
 
-/** Provided once the database is open. */
-export const DatabaseContext = createContext<ActionContext | null>(null);
+const reactContext = createContext<ActionContext | null>(null);
+
+/** Mounted once the database is open. */
+export const ActionContextProvider = reactContext.Provider;
 
 export function useActionContext(): ActionContext {
-	return useRequiredContext(DatabaseContext);
+	return useRequiredContext(reactContext);
 }
