@@ -3,22 +3,27 @@ import { restoreCapitalization } from "./restore-capitalization";
 
 const WEEKDAY = "(?:mon|tues|wednes|thurs|fri|satur|sun)day";
 const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY}`);
+const WHOLE_WEEKEND = "(?:all|(?:for|over) the|(?:for )?the (?:whole|entire)) weekend";
+const WHOLE_WEEKEND_PHRASE = new RegExp(WHOLE_WEEKEND);
 const DAY_PATTERNS = [
 	`(?:this |next )?${WEEKDAY}(?: morning| afternoon| evening| night)?`,
 	"tomorrow(?: morning| afternoon| evening| night)?",
-	"tonight|this evening|(?:this|next) weekend|next week|next month",
+	"tonight|today|this (?:afternoon|evening)|(?:this|next) weekend|next week|next month",
+	WHOLE_WEEKEND,
 ];
 /** The words that may stand between a request and its day, as in "… at her place on". */
 const DAY_CONNECTOR =
-	/^(?: (?:to|at|for|with|from|in) (?:(?:the|her|his|their|your|my) )?\w+)?(?: again| is)?(?: all day| on)? $/;
+	/^(?: thing| home)?(?: (?:to|at|for|with|from|in) (?:(?:the|her|his|their|your|my|aunt|uncle) )?\w+){0,2}(?: again| is| overnight)?(?: all day| on)? $/;
 const RANGE_SUFFIX = /^(?: (?:to|through|thru|until|till|or|week|after|before|onwards?|of)\b|\/)/;
 const PAST_REQUEST_PATTERNS = [
-	"made me|had (?:me|to)|forced|dragged|expected|wanted|ended up|went|was|were|didnt|(?<!why )did|spent",
+	"made me|had (?:me|to)|forced|dragged|expected|wanted|ended up|went|was|were(?! supposed| meant)|didnt|(?<!why )did|spent",
 ];
 
 export type CueSentence = { prefix: string; suffix: string };
 
 function formatDay(day: string): string {
+	// "I can’t babysit all weekend" would offer a part of it.
+	if (WHOLE_WEEKEND_PHRASE.test(day)) return "over the weekend";
 	return restoreCapitalization(LEADING_WEEKDAY.test(day) ? `on ${day}` : day);
 }
 

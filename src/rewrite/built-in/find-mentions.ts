@@ -1,5 +1,5 @@
 import type { CatalogEntry, Patterns, Situation } from "./catalog/catalog-entry";
-import { COMPLAINT_CONTEXTS, NEGATED_CONTEXTS } from "./catalog/lexicons/contexts";
+import { NEGATED_CONTEXTS } from "./catalog/lexicons/contexts";
 import type { CueSentence } from "./extract-day";
 import { findMatches, hasMatch } from "./match-patterns";
 
@@ -7,8 +7,6 @@ import { findMatches, hasMatch } from "./match-patterns";
 const MAX_CONTEXT_LENGTH = 90;
 /** Bounds the work for a vent that repeats a cue hundreds of times. */
 const MAX_MATCHES_PER_SITUATION = 12;
-const MAX_SHORT_VENT_LENGTH = 120;
-const MIN_LONG_VENT_LENGTH = 300;
 const SENTENCE_BOUNDARY = /[!?;\n]|\.(?!\d)/;
 
 export type Mention = { situation: Situation; capture: string; sentence: CueSentence };
@@ -31,21 +29,11 @@ function getCueSentence(vent: string, match: RegExpExecArray): CueSentence {
 	};
 }
 
-function getRequiredContexts(vent: string, entry: CatalogEntry): Patterns | undefined {
-	if (entry.isShortVentExempt && vent.length <= MAX_SHORT_VENT_LENGTH) return undefined;
-	if (vent.length < MIN_LONG_VENT_LENGTH) return entry.requiredContexts;
-	return entry.requiredContexts ?? COMPLAINT_CONTEXTS;
+export function hasContext({ sentence }: Mention, contexts: Patterns | undefined): boolean {
+	return contexts !== undefined && hasMatch(`${sentence.prefix}CUE${sentence.suffix}`, contexts);
 }
 
-function isRelevant(vent: string, { prefix, suffix }: CueSentence, entry: CatalogEntry): boolean {
-	const requiredContexts = getRequiredContexts(vent, entry);
-	const context = `${prefix}CUE${suffix}`;
-	if (requiredContexts && !hasMatch(context, requiredContexts)) return false;
-	if (entry.excludedContexts && hasMatch(context, entry.excludedContexts)) return false;
-	return !hasMatch(context, NEGATED_CONTEXTS);
-}
-
-/** Returns the occurrences of entry's situations in the normalized vent that pass its context rules. */
+/** Returns the occurrences of entry's situations in the normalized vent that are neither negated nor excluded. */
 export function findMentions(vent: string, entry: CatalogEntry): Mention[] {
 	const earlierMatches: RegExpExecArray[] = [];
 	const mentions: Mention[] = [];
@@ -59,8 +47,11 @@ export function findMentions(vent: string, entry: CatalogEntry): Mention[] {
 		for (const match of matches) {
 			const sentence = getCueSentence(vent, match);
 			const capture = match.slice(1).find((group) => group !== undefined) ?? "";
-			if (isRelevant(vent, sentence, entry)) mentions.push({ situation, capture, sentence });
+			mentions.push({ situation, capture, sentence });
 		}
 	}
-	return mentions;
+	return mentions.filter(
+		(mention) =>
+			!hasContext(mention, entry.excludedContexts) && !hasContext(mention, NEGATED_CONTEXTS),
+	);
 }

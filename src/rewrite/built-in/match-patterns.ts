@@ -12,6 +12,7 @@ const ABBREVIATIONS = new Map([
 	["wanna", "want to"],
 	["gonna", "going to"],
 	["wknd", "weekend"],
+	["ppl", "people"],
 	["abt", "about"],
 	["bc", "because"],
 	["cuz", "because"],

@@ -1,7 +1,7 @@
 const CAPITALIZED_WORDS = [
 	"Monday Tuesday Wednesday Thursday Friday Saturday Sunday",
 	"Christmas Eve Thanksgiving Easter Halloween Hanukkah Passover Eid Diwali",
-	"AirPods BBQ iPad Kindle MacBook PlayStation PS4 PS5 TV Xbox",
+	"AirPods BBQ iPad Kindle MacBook PlayStation PS4 PS5 PTA HOA Switch TikToks TV Xbox",
 ].flatMap((line) => line.split(" "));
 const WORDS_BY_LOWERCASE = new Map(CAPITALIZED_WORDS.map((word) => [word.toLowerCase(), word]));
 

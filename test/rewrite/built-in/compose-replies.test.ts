@@ -55,6 +55,26 @@ describe("every reply in the catalog", () => {
 		);
 	});
 
+	test.each([
+		["neutral", 25],
+		["warm", 35],
+	])("in the %s tier has at most %d words without details", (tier, maxWordCount) => {
+		const replies = listReplies({ tier, details: null });
+		expect(replies.filter((text) => text.split(" ").length > maxWordCount)).toEqual([]);
+	});
+
+	test.each(["neutral", "warm"])(
+		"in the %s tier has a default closer unique to its intent",
+		(tier) => {
+			const closers = INTENTS.flatMap((intent) => [
+				...new Set(
+					listReplies({ intent, tier, details: null }).map((text) => text.split(/[.?] /).at(-1)),
+				),
+			]);
+			expect(closers.filter((closer, index) => closers.indexOf(closer) !== index)).toEqual([]);
+		},
+	);
+
 	test("fits the reply length limit", () => {
 		expect(listReplies().filter((text) => text.length > MAX_REPLY_LENGTH)).toEqual([]);
 	});
@@ -79,6 +99,10 @@ describe("every reply in the catalog", () => {
 		[
 			"invented excuse",
 			/I(?:’m| am) (?:busy|sick|ill|away|broke)|other plans already|prior commitment|can’t afford/i,
+		],
+		[
+			"remark about the message itself",
+			/(?:hard|easy) to say|telling you|hearing me out|real thought/i,
 		],
 		["declaration of love", /love you|miss you/i],
 	])("has no %s", (_description, pattern) => {

@@ -22,11 +22,11 @@ describe("situations", () => {
 		["leave_group", "get me out of this group chat", "leaving the chat"],
 		["leave_group", "quitting this book club", "leaving the book club"],
 		["request_reliable_scheduling", "40 minutes late again", "be on time"],
-		["request_reliable_scheduling", "she cancels every time", "that you can keep"],
+		["request_reliable_scheduling", "she cancels every time", "plans you can keep"],
 		["decline_loan", "He wants to borrow $500", "lend you money"],
 		["decline_loan", "He wants me to co-sign a loan", "co-sign"],
 		["decline_loan", "He wants to borrow my car", "lend you my car"],
-		["request_repayment", "You owe me $1,250.50. Pay up", "the $1,250.50 you owe"],
+		["request_repayment", "You owe me $1,250.50. Pay up", "pay me the $1,250.50"],
 		["request_repayment", "give me back my fucking ipad", "return my iPad"],
 		["decline_after_hours_work", "calling me on my day off", "on my day off"],
 		["decline_extra_work", "wants me to cover her shift", "cover the shift"],
@@ -41,10 +41,21 @@ describe("situations", () => {
 		["limit_message_frequency", "she calls six times a day", "call less"],
 		["postpone_conversation", "he wants an answer now", "give you an answer"],
 		["decline_advice", "stop telling me how to raise my kids", "parenting"],
-		["stop_hurtful_comments", "he yelled at me", "raising your voice"],
+		["stop_hurtful_comments", "he yelled at me", "yelling at me"],
 		["decline_topic", "stop asking when we're having kids", "having kids"],
 		["request_privacy", "he went through my phone", "go through my phone"],
 		["decline_mediation", "they make me pick sides", "take sides"],
+		["decline_extra_work", "Can you cover my shift Friday?? No Kevin.", "shift on Friday"],
+		["decline_favor", "Dana has me down for helping her move on Saturday", "move on Saturday"],
+		["decline_after_hours_work", "messages at 11pm", "late at night"],
+		["decline_advice", "Dad keeps telling me to sell the house", "the house"],
+		["stop_hurtful_comments", "the fat jokes again", "my body"],
+		["limit_message_frequency", "Four calls before lunch", "call less"],
+		["limit_message_frequency", "calls and texts all day", "calls and texts"],
+		["limit_emotional_support", "Two hours about her ex", "your ex"],
+		["request_time_alone", "I just want one evening to myself", "an evening"],
+		["repeat_refusal", "Still asking about the loan", "about the loan"],
+		["decline_romantic_interest", "He wants me back", "back together"],
 		["refuse_physical_contact", "stop hugging me", "hug me"],
 	])("%s: %j is answered with %j", (intent, text, expectedPhrase) => {
 		expect(composeColdReply(intent, text)).toContain(expectedPhrase);
@@ -58,12 +69,20 @@ describe("situations", () => {
 		["the user's own need", "decline_favor", "I need a ride myself and she wants a favor"],
 		["the user's own activity", "decline_favor", "She needs me but I'm babysitting"],
 		["a negated complaint", "set_household_rule", "It's not about the noise"],
-		["two channels", "limit_message_frequency", "calls and texts all day"],
+		["the user's own shortage", "decline_loan", "I'm short on rent myself"],
+		["a favor that the user received", "decline_favor", "He gave me a ride once"],
+		["a preferred activity", "decline_invitation", "I'd rather watch a movie"],
+		["the user's regular hours", "decline_after_hours_work", "I work nights and he calls at 2pm"],
 		["the user's reaction", "stop_hurtful_comments", "his digs make me want to scream"],
 		["the other person's life", "decline_advice", "she doesn't even have kids"],
 		["several kinds of touch", "refuse_physical_contact", "he hugs me and grabs my arm"],
 	])("finds none in %s", (_description, intent, text) => {
 		expect(extractDetails(text, intent)).toBeNull();
+	});
+
+	test("prefers the requested situation in a short vent with two", () => {
+		const text = "After all that babysitting, she wants a ride";
+		expect(composeColdReply("decline_favor", text)).toContain("a ride");
 	});
 
 	test("ignores a passing mention in a long vent", () => {
@@ -77,6 +96,8 @@ describe("days", () => {
 		["She wants me to help her move on Saturday", "on Saturday"],
 		["she wants me to babysit friday night", "on Friday night"],
 		["She wants me to babysit next Friday", "next Friday"],
+		["She expects me to watch her kids all weekend", "over the weekend"],
+		["She wants me to watch her kids tonight", "tonight"],
 		["He needs a ride to the station tomorrow", "tomorrow"],
 	])("%j gives %j", (text, expectedDay) => {
 		expect(extractDetails(text, "decline_favor").day).toBe(expectedDay);

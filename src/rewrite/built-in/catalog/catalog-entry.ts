@@ -33,12 +33,10 @@ export type CatalogEntry = {
 	/** Where two cues overlap in the vent, the earlier situation takes precedence. */
 	situations?: readonly Situation[];
 	/**
-	 * One must match the cue's sentence, with CUE in place of the cue. The default is
-	 * COMPLAINT_CONTEXTS in a long vent, and no requirement otherwise.
+	 * Matched against the cue's sentence, with CUE in place of the cue. A long vent requires a match,
+	 * of COMPLAINT_CONTEXTS by default. In a short vent, a cue with a match outranks one without.
 	 */
-	requiredContexts?: Patterns;
-	/** Waives requiredContexts in a short vent, which has no room for a passing mention. */
-	isShortVentExempt?: boolean;
+	contexts?: Patterns;
 	/** None may match the cue's sentence, with CUE in place of the cue. */
 	excludedContexts?: Patterns;
 };

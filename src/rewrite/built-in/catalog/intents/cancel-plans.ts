@@ -1,16 +1,33 @@
 import type { CatalogEntry } from "../catalog-entry";
 import { EVENT_LEXICON, EVENTS } from "../lexicons/events";
+import { MOVE_CUES } from "../lexicons/favors";
 
 export const CANCEL_PLANS: CatalogEntry = {
 	...EVENT_LEXICON,
 	// The user may have agreed to something other than an event, so the default names none.
-	slots: { withdrawal: "go ahead with our plans" },
+	slots: { withdrawal: "go ahead with it", empathy: "you were counting on me" },
 	situations: [
 		{
 			cues: [
-				"be (?:a|her|his|their|your|the) (bridesmaid|groomsman|maid of honou?r|best man|plus one)",
+				"be(?:ing)? (?:(?:a|her|his|their|your|the) )?(bridesmaid|groomsman|maid of honou?r|best man|plus one)",
 			],
-			slots: { withdrawal: "be your {capture}" },
+			slots: { withdrawal: "be your {capture}", empathy: "how much the day means to you" },
+		},
+		{
+			cues: MOVE_CUES,
+			slots: { withdrawal: "help with the move {day}", empathy: "moving is a lot" },
+		},
+		{
+			cues: ["baby ?sit(?:ting)?"],
+			slots: { withdrawal: "babysit {day}", empathy: "childcare is hard to find" },
+		},
+		{
+			cues: ["driv(?:e|ing) (?:her|him|them|you|person)|give \\w+ a (?:ride|lift)"],
+			slots: { withdrawal: "drive you {day}" },
+		},
+		{
+			cues: ["cover(?:ing)? (?:her|his|their|your|the|a) shift"],
+			slots: { withdrawal: "cover the shift {day}" },
 		},
 		...EVENTS.map((situation) => ({
 			...situation,
@@ -20,34 +37,34 @@ export const CANCEL_PLANS: CatalogEntry = {
 	templates: {
 		cold: [
 			"I can’t {withdrawal} after all.",
-			"I need to cancel. I won’t be able to {withdrawal}.",
-			"I’m no longer able to {withdrawal}.",
-			"I said yes earlier, but I can’t {withdrawal}.",
+			"I need to cancel. I can’t {withdrawal}.",
+			"I’m not going to be able to {withdrawal}.",
+			"I know I said yes, but I can’t {withdrawal}.",
 			"I have to back out. I can’t {withdrawal}.",
 			"I won’t be able to {withdrawal}. Please count me out.",
-			"My answer has changed. I’m not going to {withdrawal}.",
+			"Change of plans: I can’t {withdrawal}.",
 		],
 		neutral: [
 			"I know I said yes, but I won’t be able to {withdrawal}. Sorry for the change.",
-			"I need to change my answer: I can’t {withdrawal} after all. I wanted to let you know so you can plan around it.",
-			"I realize you were counting on me. I’m not going to {withdrawal} after all. Thanks for understanding.",
-			"I’ve thought about it again, and I need to back out. I won’t be able to {withdrawal}, and I’m sorry for any hassle.",
-			"I know this is a change from what we agreed. I’m no longer able to {withdrawal}. I appreciate your patience.",
-			"I said yes too quickly, and I can’t {withdrawal}. I’d rather tell you plainly than leave it uncertain.",
-			"Sorry to change things on you. I won’t be able to {withdrawal}, so please plan without me.",
+			"Sorry, I can’t {withdrawal} after all. I hope that doesn’t throw things off too much.",
+			"I know you were counting on me, but I have to back out. I won’t be able to {withdrawal}.",
+			"I need to cancel, and I’m sorry for any hassle. I won’t be able to {withdrawal}.",
+			"I know this isn’t what we planned, but I can’t {withdrawal} after all. Sorry to switch things up.",
+			"I said yes too quickly, and that’s on me. I can’t {withdrawal} after all.",
+			"Sorry to change things on you. I won’t be able to {withdrawal}, so please don’t wait on me.",
 		],
 		warm: [
-			"I know I said yes, and I don’t like going back on that. I’m not going to be able to {withdrawal}. I’m sorry to let you down, and I really appreciate you understanding.",
+			"I know you were counting on me, and I hate letting you down. I can’t {withdrawal} after all. I’m really sorry to back out.",
 			{
 				personal:
-					"I know it’s frustrating when plans change, and I’m sorry to be the one changing them. I’m no longer able to {withdrawal}. You matter to me, so I wanted to be upfront.",
-				work: "I know it’s frustrating when plans change, and I’m sorry to be the one changing them. I’m no longer able to {withdrawal}. I value working with you, so I wanted to be upfront.",
+					"I know it’s frustrating when plans change, and I’m sorry to do this to you. I can’t {withdrawal} after all. Please don’t think I don’t care.",
+				work: "I know it’s frustrating when plans change, and I’m sorry to do this to you. I can’t {withdrawal} after all. I hope it’s not too much of a hassle.",
 			},
-			"This is a hard message to send, because I know you were expecting me to follow through. I can’t {withdrawal} after all. Thank you for including me in the first place.",
-			"I realize you may have planned around me, and I’m sorry for the trouble. I’m not able to {withdrawal} after all. I hope everything still works out well.",
-			"I’ve gone back and forth on this because I didn’t want to disappoint you. The honest answer is that I won’t be able to {withdrawal}. Thank you for bearing with me.",
-			"It meant a lot to be asked, and I’m sorry to change my answer. I’m not going to {withdrawal} after all. I hope you know I don’t do that lightly.",
-			"You’d have every right to feel a bit let down by this. I can’t {withdrawal}, even though I said I would. I’m sorry, and I’m grateful you thought of me.",
+			"It was so nice of you to ask me in the first place. I’m sorry, but I can’t {withdrawal} after all. I know that’s a letdown.",
+			"You’ve probably planned around me, and I’m sorry for the trouble. I won’t be able to {withdrawal}. I hope it’s not a pain to rearrange.",
+			"I know {empathy}, and I feel bad about backing out. I won’t be able to {withdrawal}. I’m sorry to disappoint you.",
+			"It meant a lot that you asked me, and I’m sorry to go back on my yes. I can’t {withdrawal} after all.",
+			"I know {empathy}, so I get it if you’re disappointed. I can’t {withdrawal} like I said I would. I’m sorry to bail on you.",
 		],
 	},
 };

@@ -1,8 +1,19 @@
 import type { CatalogEntry } from "../catalog-entry";
 import { END_OF_STAY_TEMPLATES, END_OF_VISIT_TEMPLATES } from "../lexicons/departures";
 
+const GATHERINGS =
+	"christmas|thanksgiving|easter|passover|eid|diwali|the holidays|the party|game night|dinner";
+const GATHERING_SLOTS = {
+	empathy: "getting everyone together takes work",
+	wish: "you find a good spot",
+};
+
 export const DECLINE_HOSTING: CatalogEntry = {
-	slots: { action: "host you", wish: "you find something that works" },
+	slots: {
+		action: "host you",
+		empathy: "finding a place is a hassle",
+		wish: "you find something that works",
+	},
 	situations: [
 		{
 			cues: [
@@ -14,8 +25,8 @@ export const DECLINE_HOSTING: CatalogEntry = {
 		},
 		{
 			cues: [
-				"been (?:here|staying|living (?:here|with|in my|on my)|crashing|sleeping (?:on|in)|(?:on|in|at) (?:my|our))",
-				"overstay\\w*|outstay\\w*|(?:wont|will not|hasnt|havent|not|never) (?:leave|left|leaving)|still (?:here|(?:on|in) (?:my|our))",
+				"been (?:\\w+ (?:days|weeks?|months?) )?(?:here|staying|living (?:here|with|in my|on my)|crashing|sleeping (?:on|in)|(?:on|in|at) (?:my|our))",
+				"(?:week|month|day) (?:\\d+|two|three|four|five|six) of|overstay\\w*|outstay\\w*|(?:wont|will not|hasnt|havent|not|never) (?:leave|left|leaving)|still (?:here|(?:on|in) (?:my|our))",
 				"(?:needs?|has|have|time|them|him|her|you) to (?:leave|move out|go home|get out)|get (?:out of|off) my|turned into \\w+ (?:weeks|months)",
 				"(?:want|need) (?:him|her|them|you|person) (?:out|gone)|my (?:house|home|couch|sofa|space|apartment|flat) back",
 			],
@@ -27,17 +38,22 @@ export const DECLINE_HOSTING: CatalogEntry = {
 		},
 		{
 			cues: ["mov(?:e|ing)(?: back)? in(?:to)?|live with (?:me|us)"],
-			slots: { action: "have you move in", wish: "you find a good place" },
+			slots: {
+				action: "have you move in",
+				empathy: "finding a home is stressful",
+				wish: "you find a good place",
+			},
 		},
 		{
 			cues: [
-				"host(?:ing)? (christmas|thanksgiving|easter|passover|eid|diwali|the holidays|the party)",
+				`host(?:ing)? (${GATHERINGS})|(${GATHERINGS})(?: is| will be)? at (?:my|our|mine|ours)`,
 			],
-			slots: { action: "host {capture}", wish: "it all comes together" },
+			slots: { ...GATHERING_SLOTS, action: "host {capture}" },
 		},
 		{
 			cues: [
-				"(?:stay|staying|crash|crashing|sleep|sleeping) (?:with (?:me|us)|(?:at|on|in) (?:my|our|mine|ours)|here|over|for)",
+				"(?:stay|staying|crash|crashing|sleep|sleeping) (?:with (?:me|us)|(?:at|on|in) (?:(?:my|our) \\w+|mine|ours)|here|over|for)",
+				"(?:not a|free|like a)(?: free)? (?:hotel|airbnb)|(?:spare|guest) (?:bed)?room|(?<=to )(?:stay|crash)|my (?:couch|sofa)",
 			],
 			isFallback: true,
 			slots: { action: "have you stay", wish: "you find somewhere comfortable" },
@@ -45,35 +61,35 @@ export const DECLINE_HOSTING: CatalogEntry = {
 	],
 	templates: {
 		cold: [
-			"I can’t {action}.",
-			"I won’t be able to {action}.",
-			"I’m not able to {action}. Please make other arrangements.",
-			"I’ve decided not to {action}.",
-			"My place isn’t available. I can’t {action}.",
-			"I’m not going to {action}.",
-			"I can’t {action}. Please plan on somewhere else.",
+			"I can’t {action} {day}.",
+			"I won’t be able to {action} {day}.",
+			"I can’t {action} {day}. Please make other plans.",
+			"No, I can’t {action} {day}.",
+			"My place isn’t an option. I can’t {action} {day}.",
+			"I’m not able to {action} {day}.",
+			"I can’t {action} {day}. You’ll need to find somewhere else.",
 		],
 		neutral: [
-			"I understand this affects your plans. I’m not able to {action}, and I wanted to tell you now rather than later.",
-			"I’ve thought about it, and I can’t {action}. I hope {wish}.",
-			"I know my place is convenient. I won’t be able to {action}, though. Thanks for understanding.",
-			"I realize this isn’t what you wanted to hear. I can’t {action}, so it’s best to look at other options.",
-			"I’d rather be clear than leave it open. I’m not going to be able to {action}. I hope {wish}.",
-			"So there’s no mix-up later, I won’t be able to {action}. I appreciate you making other plans.",
-			"I know you were counting on my place. I’ve decided not to {action}, and I hope you can respect that.",
+			"I know this affects your plans, but I’m not able to {action} {day}. It’s best to look for somewhere else.",
+			"Sorry, that’s not going to work for me. I can’t {action} {day}, but I hope {wish}.",
+			"I know my place would be handy, but I won’t be able to {action} {day}. Hope {wish}.",
+			"I know it’s not what you wanted to hear, but I’m not able to {action} {day}. Please plan on somewhere else.",
+			"I get why you’d ask, but I won’t be able to {action} {day}. I hope {wish}.",
+			"Before you plan any further, I can’t {action} {day}. Sorry if that complicates things.",
+			"I know you were counting on my place, but I’m not able to {action} {day}. It’ll need to be somewhere else.",
 		],
 		warm: [
-			"I know this makes things harder for you, and I don’t like saying it. I’m not able to {action}. I really hope {wish}.",
+			"I know {empathy}, and I’m sorry to make it harder. I’m not able to {action} {day}. I really hope {wish}.",
 			{
 				personal:
-					"It means a lot that you feel at home with me. I can’t {action}, though. That’s about what I need at home, and I still care about you.",
-				work: "It means a lot that you feel at home with me. I can’t {action}, though. That’s about what I need at home, and I hope you won’t take it personally.",
+					"It means a lot that you feel at home with me. I can’t {action} {day}, though. I care about you, I just need my space.",
+				work: "It means a lot that you feel at home with me. I can’t {action} {day}, though. It’s nothing personal, I just need my space.",
 			},
-			"I know you were hoping for something different, so I gave it real thought. I’m not going to be able to {action}. I’d hate for this to come between us.",
-			"I realize this leaves you with something to figure out, and I’m sorry about that. I won’t be able to {action}. I do hope {wish}.",
-			"This is hard to say, because I don’t want you to feel unwelcome. I’m not able to {action}. Thank you for understanding, it means a lot to me.",
-			"I can see why my place seems like the easy option, and I don’t blame you for that. I just can’t {action}. I’m being honest because I want things to stay good between us.",
-			"I know this may be disappointing, and you deserve to hear it from me directly. I won’t be able to {action}. I’m hoping {wish}.",
+			"I know {empathy}, and I hate to disappoint you. I won’t be able to {action} {day}. I do hope {wish}.",
+			"I know this leaves you with something to figure out, and I’m sorry about that. I’m not able to {action} {day}. I hope {wish}.",
+			"I’d never want you to feel unwelcome, and I know {empathy}. I just can’t {action} {day}. I’m sorry to send you looking elsewhere.",
+			"I can see why my place makes sense, and I don’t blame you for thinking of it. I can’t {action} {day}, but I really hope {wish}.",
+			"I know {empathy}, and I’m touched you thought of me. I’m sorry, I won’t be able to {action} {day}. Fingers crossed {wish}.",
 		],
 	},
 };

@@ -1,9 +1,10 @@
 import type { CatalogEntry } from "../catalog-entry";
-import { PAST_CONTEXTS, REQUEST_CONTEXTS } from "../lexicons/contexts";
+import { NON_REQUEST_CONTEXTS, REQUEST_CONTEXTS } from "../lexicons/contexts";
 import { LENDING_SITUATIONS } from "../lexicons/lending";
 
 const LOAN_CUES = [
 	"borrow(?:ing)?|lend(?:ing)?|(?:loan(?:ing)?|spot(?:ting)?) (?:her|him|them|you)|(?:a|another) loan",
+	"(?:till?|until) payday|(?:spot|lend|loan) me",
 ];
 const CONTRIBUTION_SLOTS = { empathy: "this matters to you", wish: "it goes well" };
 const SIGNATURE_SLOTS = {
@@ -12,29 +13,50 @@ const SIGNATURE_SLOTS = {
 };
 
 export const DECLINE_LOAN: CatalogEntry = {
-	slots: { action: "help financially", empathy: "money can be stressful", wish: "things work out" },
-	requiredContexts: REQUEST_CONTEXTS,
-	excludedContexts: PAST_CONTEXTS,
+	slots: {
+		action: "help with money",
+		empathy: "things can get tight",
+		wish: "things work out",
+	},
+	contexts: REQUEST_CONTEXTS,
+	excludedContexts: NON_REQUEST_CONTEXTS,
 	situations: [
 		...LENDING_SITUATIONS,
 		{ cues: ["co ?sign(?:ing|er)?"], slots: { ...SIGNATURE_SLOTS, action: "co-sign for you" } },
-		{ cues: ["in my name"], slots: { ...SIGNATURE_SLOTS, action: "put this in my name" } },
+		{
+			cues: ["(?<!is |are |its )in my name"],
+			slots: { ...SIGNATURE_SLOTS, action: "put this in my name" },
+		},
 		{ cues: ["guarantor"], slots: { ...SIGNATURE_SLOTS, action: "be your guarantor" } },
 		{ cues: ["invest(?:ing)?"], slots: { ...CONTRIBUTION_SLOTS, action: "put money into this" } },
 		{
-			cues: ["(?:chip|chipping|pitch|pitching) in|donat(?:e|ing|ions?)|contribut(?:e|ing)"],
-			slots: { ...CONTRIBUTION_SLOTS, action: "contribute" },
+			cues: [
+				"(?:chip|chipping|pitch|pitching) in|donat(?:e|ing|ions?)|contribut(?:e|ing)|go ?fund ?me|\\d+ each for",
+			],
+			slots: { ...CONTRIBUTION_SLOTS, action: "chip in" },
 		},
 		{
 			cues: [
-				"(?:pay|cover)(?:ing)?(?: for| off)? (?:her|his|their|your) (rent|(?:phone )?bills?|debts?|mortgage|tuition|car payments?|share|half|ticket|flights?)",
+				"(?:pay|cover)(?:ing)?(?: for| off)? (?:her|his|their|your) (rent|(?:phone )?bills?|debts?|mortgage|tuition|car payments?|share|half|(?:speeding |parking )?ticket|flights?|fine|insurance|credit card)",
 			],
 			slots: { action: "cover your {capture}" },
 		},
 		{
-			cues: ["pay(?:ing)? for|foot(?:ing)? the bill|pick(?:ing)? up the (?:tab|bill|check)"],
+			cues: [
+				"(?:short on|behind on|help with|money for|cant make)(?: her| his| their| the)? rent|rent money",
+			],
+			slots: {
+				action: "help with rent",
+				empathy: "rent is a real worry",
+				wish: "things ease up soon",
+			},
+		},
+		{
+			cues: [
+				"(?<!(?:barely|hardly|even|have to|need to) )pay(?:ing)? for|(?:foot(?:ing)?|get|cover|pick(?:ing)? up) the (?:tab|bill|check)",
+			],
 			exclusions: [...LOAN_CUES, "pay(?:ing)? for my"],
-			slots: { action: "cover the cost", empathy: "things are expensive" },
+			slots: { action: "pay for this", empathy: "things are expensive" },
 		},
 		{
 			cues: LOAN_CUES,
@@ -43,7 +65,7 @@ export const DECLINE_LOAN: CatalogEntry = {
 		},
 		{
 			cues: [
-				"(?:for|wants?|more|(?:giv|send)\\w+ \\w+) (?:money|cash)|(?:an|your|her|his|their) atm",
+				"(?:for|wants?|more|(?:giv|send)\\w+ \\w+) (?:money|cash)|wants (?:\\w+ money|\\d+ (?:grand|bucks|quid))|(?:an|your|her|his|their)(?: personal)? (?:atm|piggy bank)",
 			],
 			exclusions: LOAN_CUES,
 			isFallback: true,
@@ -55,32 +77,32 @@ export const DECLINE_LOAN: CatalogEntry = {
 			"I can’t {action}.",
 			"I’m not going to {action}.",
 			"I won’t be able to {action}.",
-			"I’ve decided not to {action}.",
-			"I’m not able to {action}. Please don’t plan on it.",
-			"My answer is no. I won’t {action}.",
-			"I won’t {action}. Please look at other options.",
+			"No, I can’t {action}.",
+			"I can’t {action}. Please don’t count on it.",
+			"It’s a no. I won’t {action}.",
+			"I won’t {action}. You’ll need to find another way.",
 		],
 		neutral: [
-			"Thanks for being upfront with me. I’m not able to {action}, and I hope {wish}.",
-			"I understand why you asked. I can’t {action}, and I wanted to tell you now so you can look at other options.",
-			"I’ve thought about it, and I’m not going to {action}. Thanks for understanding.",
-			"I know this isn’t the answer you were hoping for. I won’t be able to {action}. I hope {wish}.",
-			"I don’t want to leave you waiting on a maybe. I’ve decided not to {action}, and I hope you can respect that.",
-			"I hear what you’re asking. I’m not able to {action}, so it’s best to plan without me.",
-			"I appreciate that this is important to you. I can’t {action}, and I’d rather be clear about that now.",
+			"I get why you’re asking, but I’m not able to {action}. I hope {wish}.",
+			"Sorry, I can’t {action}. I wanted you to know now so you can look at other options.",
+			"I know {empathy}, but I’m not going to {action}. It’s best to try another way.",
+			"I know it’s not the answer you wanted, but I won’t be able to {action}. I hope {wish}.",
+			"I hear you, but I have to say no. I’m not going to {action}, so please don’t plan around it.",
+			"Sorry, it’s not something I’m comfortable with. I can’t {action}, but I hope {wish}.",
+			"I know this is important to you. I can’t {action}, so please don’t wait on me for it.",
 		],
 		warm: [
-			"I know {empathy}, and asking isn’t always easy. I’m not able to {action}. I really hope {wish}.",
+			"I know {empathy}, and it’s not easy to ask. I’m sorry, I can’t {action}. I really hope {wish}.",
 			{
 				personal:
-					"I’ve given this real thought, because I know it matters to you. I won’t be able to {action}. I care about you, and saying no doesn’t change that.",
-				work: "I’ve given this real thought, because I know it matters to you. I won’t be able to {action}. I value working with you, and saying no doesn’t change that.",
+					"I know {empathy}, and I hate to disappoint you. I can’t {action}. I care about you, and that hasn’t changed.",
+				work: "I know {empathy}, and I hate to disappoint you. I can’t {action}. I really do want this to work out for you.",
 			},
-			"I’m glad you felt you could come to me, and I’m sorry to disappoint you. I can’t {action}. I’d hate for this to come between us.",
-			"I understand that {empathy}, and I don’t like saying no. I’m not going to {action}. I do want things to go well for you.",
-			"I know you were hoping I’d say yes, and you deserve a straight answer. I can’t {action}. I hope {wish}, I really do.",
-			"This is an awkward thing to talk about, so thank you for hearing me out. I’ve decided not to {action}. Keeping things good between us matters a lot to me.",
-			"I can see why you’d ask, and I don’t hold it against you. I’m just not able to {action}. I’m hoping {wish}.",
+			"I’m glad you felt you could come to me, and I’m sorry it’s a no. I can’t {action}. I’d hate for this to come between us.",
+			"I get that {empathy}, and I’m sorry I’m not the answer here. I’m not going to {action}, but I really hope {wish}.",
+			"I know you were hoping for a yes, and I’m sorry to let you down. I won’t be able to {action}. I truly hope {wish}.",
+			"I know {empathy}, and I feel for you. I’m not going to {action}, but I do want things to go well for you.",
+			"I don’t blame you at all for asking, and I know {empathy}. I just can’t {action}. Fingers crossed {wish}.",
 		],
 	},
 };

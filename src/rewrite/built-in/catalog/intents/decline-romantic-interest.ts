@@ -1,48 +1,71 @@
 import type { CatalogEntry } from "../catalog-entry";
 
 export const DECLINE_ROMANTIC_INTEREST: CatalogEntry = {
+	slots: { refusal: "I’m not interested in anything romantic" },
+	situations: [
+		{
+			cues: ["back together|wants me back|take (?:him|her|you) back"],
+			slots: { refusal: "I don’t want to get back together" },
+		},
+		{
+			cues: [
+				"(?:one|our first|second|third|another) date(?! with (?:his|her|their) [a-z])|(?:two|three) dates",
+			],
+			slots: { refusal: "I don’t want to go on another date" },
+		},
+		{
+			cues: ["ask(?:s|ed|ing)? me out|on a date"],
+			isFallback: true,
+			slots: { refusal: "I don’t want to go out with you" },
+		},
+		{
+			cues: ["flirt(?:s|ing|y)|hit(?:s|ting) on me"],
+			isFallback: true,
+			slots: { refusal: "I don’t want you flirting with me" },
+		},
+	],
 	templates: {
 		cold: [
-			"I’m not interested in anything romantic.",
+			"{refusal}.",
 			"I don’t feel that way about you.",
 			{
-				personal: "I’m not interested in dating you.",
-				work: "I’m not interested. Please keep things professional.",
+				personal: "{refusal}. Please leave it there.",
+				work: "{refusal}. Please keep things professional.",
 			},
 			"Nothing romantic is going to happen between us.",
-			"I’m not interested. Please don’t pursue this.",
-			"I don’t want a romantic relationship with you.",
-			"My answer is no. I don’t see you that way.",
+			"{refusal}. That won’t change.",
+			"I’m not interested in dating you.",
+			"It’s a no. {refusal}.",
 		],
 		neutral: [
-			"I want to be clear so there’s no misunderstanding. I don’t have romantic feelings for you. Thanks for respecting that.",
-			"I’d rather be direct than leave you guessing. I’m not interested in anything romantic, and that won’t change.",
+			"I don’t want to lead you on. I don’t have those feelings for you, and that won’t change.",
+			"Sorry if this is disappointing, but {refusal}. Please take that as my answer.",
 			{
 				personal:
-					"I understand you may feel differently. I don’t see you that way, and I’d like you to leave it there.",
-				work: "I understand you may feel differently. I don’t see you that way, and I want to keep things strictly professional.",
+					"I know you might feel differently, but I don’t see you that way. I need you to accept it.",
+				work: "I know you might feel differently, but I don’t see you that way. I want to keep things professional.",
 			},
-			"This may not be what you hoped to hear. I’m not interested in dating you, and I’m asking you to accept that.",
-			"I don’t want to give you the wrong impression. I don’t want anything romantic between us. Thanks for understanding.",
-			"I think it’s fairest to say this plainly. I’m not interested in you romantically, so please don’t pursue it.",
-			"So that you know where I stand: I don’t want a romantic relationship with you. Please take that as my final answer.",
+			"I know it’s not what you hoped to hear, but {refusal}. Please don’t wait for that to change.",
+			"I don’t want you to get the wrong idea. I don’t want anything romantic between us.",
+			"I don’t want to leave you guessing. {refusal}, and I’m sure about that.",
+			"We’re not looking for the same thing. I don’t feel that way about you, so please don’t pursue it.",
 		],
 		warm: [
-			"I know this may not be easy to hear, and I don’t say it to be unkind. I don’t have romantic feelings for you, and that isn’t going to change. I wish you well.",
-			"You deserve a clear answer, so here it is, as kindly as I can put it. I’m not interested in anything romantic. Thank you for respecting that.",
+			"I know this isn’t nice to hear, and I’m sorry if it hurts. {refusal}, and that won’t change. I hope you find the right person.",
+			"I know it takes nerve to put yourself out there. I don’t have those feelings for you, and that’s not going to change. I wish you happiness.",
 			{
 				personal:
-					"I realize this may be disappointing. I don’t feel that way about you, and it wouldn’t be fair to let you think I might. I wish you all the best.",
-				work: "I realize this may be disappointing. I don’t feel that way about you, and it wouldn’t be fair to let you think I might. Thank you for keeping things professional.",
+					"I know this might be disappointing. I don’t feel that way, and it wouldn’t be fair to let you think I might. All the best to you.",
+				work: "I know this might be disappointing. I don’t feel that way, and it wouldn’t be fair to let you think I might. Thanks for keeping things professional.",
 			},
-			"I understand that nobody chooses how they feel. I don’t feel the same, and I need you to take that as my answer. I hope things go well for you.",
-			"This is an awkward message to get, and I’ve tried to word it with care. I don’t want a romantic relationship with you. I appreciate you accepting that.",
+			"Nobody chooses how they feel, and I don’t hold it against you. {refusal}, and I need you to take that as final.",
+			"I know it hurts when feelings only go one way, and I’m sorry. I don’t want anything romantic with you. You deserve someone who feels the same.",
 			{
 				personal:
-					"I don’t want to hurt your feelings, and I don’t want to mislead you either. Nothing romantic is going to happen between us. Take good care of yourself.",
-				work: "I don’t want to hurt your feelings, and I don’t want to mislead you either. Nothing romantic is going to happen between us. I appreciate you keeping things professional.",
+					"I don’t want to hurt your feelings, and I don’t want to give you false hope either. {refusal}. Be good to yourself.",
+				work: "I don’t want to hurt your feelings, and I don’t want to give you false hope either. {refusal}. I appreciate you keeping things professional.",
 			},
-			"I know you may have been hoping for something else. I’m not interested in that way, and I think it’s kinder to say so plainly. I wish you the best.",
+			"I know you were hoping for something else, and I’m sorry to disappoint you. I’m not interested in that way. I hope good things come your way.",
 		],
 	},
 };

@@ -6,45 +6,40 @@ const DISCUSSION_WORDS =
 	"about|ask(?:s|ed|ing)?|(?:bring|brings|bringing|brought) up|discuss\\w*|talk\\w*|question\\w*|mention\\w*|to know|pry\\w*|debat\\w+|argu\\w+|(?:turn|steer)\\w*";
 
 export const DECLINE_TOPIC: CatalogEntry = {
-	slots: { topic: "this", subject: "this subject" },
+	slots: { topic: "this", empathy: "it matters to you" },
 	situations: TOPICS,
-	isShortVentExempt: true,
-	requiredContexts: [
+	contexts: [
 		`(?:${DISCUSSION_WORDS})${createGapPattern(7)} CUE`,
 		"CUE (?:(?:is|are) (?:none of|not up for|off limits|private)|rants?|talk|debates?|questions?)",
 	],
 	excludedContexts: ["(?:at|after|before|since|during) CUE"],
 	templates: {
 		cold: [
-			"I’m not going to discuss {topic}.",
-			"Please don’t bring up {subject} again.",
-			"I won’t be talking about {topic}.",
-			"Please leave {subject} out of our conversations.",
-			"I’m done discussing {topic}.",
+			"I’m not going to talk about {topic}.",
+			"Let’s not talk about {topic} again.",
+			"I’m not discussing {topic}.",
+			"No more talk about {topic}, please.",
+			"I’m done talking about {topic}.",
 			"I don’t want to talk about {topic}. Please drop it.",
-			"Please stop bringing up {subject}.",
+			"Please stop talking to me about {topic}.",
 		],
 		neutral: [
-			"I know it’s on your mind, but I’d rather not talk about {topic}. Thanks for respecting that.",
-			"I understand you’re interested. I’m not going to discuss {topic}, so let’s talk about other things.",
-			"I’d like to keep {subject} out of our conversations from now on. I appreciate you going along with that.",
-			"I’m happy to talk about plenty of things, but {subject} isn’t one of them. Thanks for leaving it alone.",
-			"So that you’re not left guessing: I don’t want to talk about {topic}. Thanks for understanding.",
-			"I realize you may have more to say. I’ve decided not to discuss {topic}, so let’s leave it there.",
-			"I’d rather be direct than keep dodging it. I won’t be discussing {topic}, and I’d appreciate you not bringing it up.",
+			"I know it’s on your mind, but I don’t want to talk about {topic}. Let’s leave it alone.",
+			"I get that you’re interested, but I’m not going to talk about {topic}. Let’s change the subject.",
+			"I’d rather not talk about {topic}, now or later. Let’s stick to other things from here on.",
+			"I’m happy to talk about plenty of things, just not {topic}. Please leave that one alone.",
+			"Sorry, I don’t want to talk about {topic}. Let’s find a different subject.",
+			"I know you might have more to say, but I’m done discussing {topic}. Let’s move on to something else.",
+			"I’m not comfortable talking about {topic}, so please don’t bring it up. Pretty much anything else is fine.",
 		],
 		warm: [
-			"I know you don’t mean any harm by bringing it up. I don’t want to talk about {topic}, though. I’m glad to chat about almost anything else.",
-			"I can tell it’s something you think about a lot. I need us to leave {subject} alone. I enjoy talking with you much more when I’m not bracing for it.",
-			"You may not have realized it’s uncomfortable for me. Please don’t bring up {subject} anymore. I’d be really grateful, and it would make our conversations easier.",
-			"I understand why it comes up, and I’m not trying to shut you out. I’m just not going to discuss {topic}. Thank you for respecting that, it means a lot.",
-			"I know it may feel like ordinary conversation to you. For me it isn’t, so I’m asking that we stay away from {subject}. There’s so much else I’d rather talk about with you.",
-			"I’d like things to stay easy between us, so I want to be honest. I’m not willing to talk about {topic}. I know that may be frustrating, and I appreciate you letting it be.",
-			{
-				personal:
-					"I appreciate that it matters to you. I still need to keep {subject} out of our conversations. Getting along with you is more important to me than any one subject.",
-				work: "I appreciate that it matters to you. I still need to keep {topic} out of our conversations. I value working with you, and this would help.",
-			},
+			"I know {empathy}, and you don’t mean any harm. I just don’t want to talk about {topic}. I’m glad to chat about almost anything else.",
+			"I can tell it’s on your mind a lot, and I get why. I need us to stop talking about {topic}, though. I enjoy our chats so much more without it.",
+			"I know {empathy}, and you probably didn’t realize it’s a sore spot. Let’s not talk about {topic} anymore. It’d be such a relief.",
+			"I get why it comes up, and I’m not trying to shut you out. I’m just not going to talk about {topic}. I’d love to hear what’s new with you.",
+			"I know {empathy}, and I don’t blame you for that. I just don’t want to talk about {topic}. There’s so much else to catch up on.",
+			"I know {empathy}, and I’m sorry if this is frustrating. I’m not going to discuss {topic}. Thank you for letting it be.",
+			"I know {empathy}, and I really do like talking with you. I just don’t want to talk about {topic}. Let’s keep it to other things.",
 		],
 	},
 };

@@ -1,7 +1,12 @@
 import type { CatalogEntry } from "../catalog-entry";
 
 export const LEAVE_GROUP: CatalogEntry = {
-	slots: { group: "the group", leaving: "leaving", leave: "leave" },
+	slots: {
+		group: "the group",
+		leaving: "leaving",
+		leave: "leave",
+		empathy: "it means a lot to you",
+	},
 	situations: [
 		{
 			cues: ["mute|muting"],
@@ -10,19 +15,24 @@ export const LEAVE_GROUP: CatalogEntry = {
 		},
 		{
 			cues: [
-				"(?:group|family|whatsapp|the|this|that) (?:chat|text|thread)|groupchat|gc|whatsapp group",
+				"(?:group|family|whatsapp|the|this|that) (?:text|thread)|(?<!to )chat|groupchat|gc|whatsapp group",
 			],
 			isFallback: true,
-			slots: { group: "the chat" },
+			slots: { group: "the chat", empathy: "it’s how everyone keeps in touch" },
 		},
 		{
 			cues: [
-				"(book club|running club|study group|carpool|committee|choir)",
-				"(?:the|this|my|our)(?: (?!book|running)\\w+)? (band|league|club|board(?! games?))",
+				"(book club|running club|study group|carpool|committee|choir|pta|hoa)",
+				"(?:the|this|my|our|fantasy)(?: (?!book|running)\\w+)? (band|league|club|board(?! games?))",
 				"(?:football|soccer|softball|netball|volleyball|quiz|trivia|(?:quit|quitting|leave|leaving) the) (team)",
 			],
 			isFallback: true,
 			slots: { group: "the {capture}" },
+		},
+		{
+			cues: ["(?:to volunteer|volunteering) at"],
+			isFallback: true,
+			slots: { group: "the volunteer team" },
 		},
 	],
 	templates: {
@@ -30,32 +40,32 @@ export const LEAVE_GROUP: CatalogEntry = {
 			"I’m {leaving} {group}.",
 			"I’ve decided to {leave} {group}.",
 			"I’m stepping away from {group}.",
-			"I won’t be taking part in {group} anymore.",
-			"I’m going to {leave} {group}. Please carry on without me.",
+			"It’s time for me to {leave} {group}.",
+			"I’m going to {leave} {group}. Carry on without me.",
 			"Just so you know, I’m {leaving} {group}.",
-			"I’m stepping back from {group}. Please count me out.",
+			"I’m bowing out of {group}.",
 		],
 		neutral: [
-			"I wanted to let you know that I’ve decided to {leave} {group}. Thanks for having me.",
-			"A quick heads-up: I’m stepping away from {group}. I didn’t want to disappear without saying so.",
-			"Thanks for including me. I’m {leaving} {group}, and I wish everyone well.",
-			"I’ve given it some thought, and it’s time for me to {leave} {group}. Thanks for understanding.",
-			"I’d rather tell you than just go quiet: I’m stepping back from {group}. All the best to everyone.",
-			"I appreciate having been part of {group}. I’ve decided to step away, so please go ahead without me.",
-			"So it doesn’t come as a surprise, I’m going to {leave} {group}. There’s nothing you need to do.",
+			"Just a heads-up that I’ve decided to {leave} {group}. Thanks for having me, and all the best.",
+			"I’m stepping away from {group}, so you won’t see me there. Hope you all keep enjoying it.",
+			"Thanks for including me. I’m {leaving} {group} now, and I wish everyone all the best.",
+			"I appreciate being included, but {group} isn’t working for me anymore. I’m going to step away.",
+			"Sorry to bow out, but I’m stepping back from {group}. No need to keep me in the loop.",
+			"Thanks for making me part of {group}. I’m ready to step away, so carry on without me.",
+			"It feels like the right time for me to {leave} {group}. Take care, everyone.",
 		],
 		warm: [
-			"I know {group} means a lot to you, and I’m grateful to have been included. It’s time for me to step away. I’m wishing everyone all the best.",
-			"Thank you for making room for me in {group}. I’m going to step back now, and I wanted you to hear it from me. I hope it keeps going strong.",
+			"I know {empathy}, and I’m grateful you made me part of it. It’s time for me to {leave} {group}. I’m wishing everyone the best.",
+			"Thank you for making room for me in {group}. I’m going to step back now, and I’m sorry if that’s disappointing. I hope it keeps going strong.",
 			{
 				personal:
-					"I know it can feel personal when someone steps back, so I wanted to say this properly. I’ve decided to {leave} {group}. I’d still like us to be on good terms.",
-				work: "I know it can feel personal when someone steps back, so I wanted to say this properly. I’ve decided to {leave} {group}. I’m still glad to be working with you.",
+					"I know it can feel personal when someone steps back. I’ve decided to {leave} {group}, but I’m not walking away from you.",
+				work: "I know it can feel personal when someone steps back. I’ve decided to {leave} {group}, but I’m still glad to be working with you.",
 			},
-			"I really appreciate being included, and this wasn’t a snap decision. I’m {leaving} {group}. Thank you for understanding, it makes this easier.",
-			"This might be disappointing to hear, and I’ve thought about it carefully. It’s time for me to {leave} {group}. I’m thankful you wanted me to be part of it.",
-			"I can see how much goes into keeping everyone together. I’ve decided to {leave} {group}, and I didn’t want to do that without saying thank you.",
-			"It was kind of you to include me, and I don’t take that for granted. I’m {leaving} {group} because it’s the right thing for me. I hope you all keep enjoying it.",
+			"I know {empathy}, so I’m sorry to be the one stepping away. I’m {leaving} {group}. Thank you for wanting me there.",
+			"It’s meant a lot to be included, and I know you’d like me to stick around. It’s time for me to {leave} {group}. No hard feelings, I hope.",
+			"I can see how much goes into keeping everyone together, and I appreciate it. I’ve decided to {leave} {group}. Thank you for having me.",
+			"It was kind of you to include me, and I know {empathy}. I’m {leaving} {group}, but I hope you all keep having fun.",
 		],
 	},
 };

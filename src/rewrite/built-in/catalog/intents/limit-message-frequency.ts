@@ -1,71 +1,121 @@
 import type { CatalogEntry } from "../catalog-entry";
+import { LATE_NIGHT } from "../lexicons/times";
+
+const CALL =
+	"(?:call(?:s|ed|ing)?(?! it\\b| my (?!phone)| me (?:a |an )?(?:rude|selfish|bad|names))|rings?|ringing|rang|phones|phoning|facetim\\w+|voicemails?)";
+const MESSAGE =
+	"(?:text(?:s|ed|ing)?|messag(?:e|es|ed|ing)|msgs?|dms?|whatsapps?|ping(?:s|ed|ing)?)";
 
 export const LIMIT_MESSAGE_FREQUENCY: CatalogEntry = {
-	slots: { request: "get in touch less often", contact: "this much contact", respond: "respond" },
+	slots: {
+		request: "ease up on the messages",
+		contact: "this many messages",
+		respond: "reply",
+		empathy: "you like to stay in touch",
+	},
+	excludedContexts: ["i(?: \\w+)? CUE"],
 	situations: [
 		{
-			cues: ["email(?:s|ed|ing)?"],
-			slots: { request: "email me less often", contact: "this many emails", respond: "reply" },
-		},
-		{
-			cues: ["voice (notes|memos|messages)"],
+			cues: [`${CALL}(?: me)? (?:at|after|in the) ${LATE_NIGHT}`],
 			slots: {
-				request: "send fewer voice {capture}",
-				contact: "this many voice {capture}",
-				respond: "reply",
+				request: "save calls for the daytime",
+				contact: "late-night calls",
+				respond: "pick up",
 			},
 		},
 		{
-			cues: [
-				"call(?:s|ed|ing)?(?! my | me (?:a |an )?(?:rude|selfish|bad|names))|rings?|ringing|rang|phones|phoning|facetim\\w+|voicemails?",
-			],
-			slots: { request: "call less often", contact: "this many calls", respond: "answer" },
+			cues: [`${MESSAGE}(?: me)? (?:at|after|in the) ${LATE_NIGHT}`],
+			slots: { request: "save messages for the daytime", contact: "late-night messages" },
 		},
 		{
-			cues: [
-				"text(?:s|ed|ing)?|messag(?:e|es|ed|ing)|msgs?|dms?|whatsapps?|ping(?:s|ed|ing)?|memes|reels|tiktoks",
-			],
-			slots: { request: "message me less often", contact: "this many messages", respond: "reply" },
+			cues: [`${CALL}(?: me)?(?: while im| when im)? (?:at work|working)`],
+			slots: {
+				request: "stop calling while I’m at work",
+				contact: "calls at work",
+				respond: "pick up",
+			},
+		},
+		{
+			cues: ["email(?:s|ed|ing)?"],
+			slots: {
+				request: "ease up on the emails",
+				contact: "this many emails",
+				empathy: "you want to keep things moving",
+			},
+		},
+		{
+			cues: ["(voice (?:notes|memos|messages)|memes|reels|tiktoks|videos|links)"],
+			slots: {
+				request: "ease up on the {capture}",
+				contact: "all the {capture}",
+				empathy: "you like sharing things with me",
+			},
+		},
+		{
+			cues: [CALL],
+			exclusions: [MESSAGE],
+			isFallback: true,
+			slots: {
+				request: "call less often",
+				contact: "this many calls",
+				respond: "pick up",
+				empathy: { personal: "you just want to talk", work: "you like to talk things through" },
+			},
+		},
+		{
+			cues: [CALL],
+			isFallback: true,
+			slots: {
+				request: "ease up on the calls and texts",
+				contact: "all the calls and texts",
+				respond: "answer",
+			},
+		},
+		{
+			cues: ["text(?:s|ed|ing)?"],
+			exclusions: [CALL],
+			isFallback: true,
+			slots: { request: "ease up on the texts", contact: "this many texts" },
 		},
 	],
 	templates: {
 		cold: [
 			"Please {request}. I {respond} when I can.",
 			"I need you to {request}.",
-			"I won’t always {respond} right away. Please {request}.",
-			"Please {request}, and wait for me to get back to you.",
-			"From now on, please {request}.",
-			"Once is enough. Please give me time to {respond}.",
-			"I’m asking you to {request}. Don’t expect an instant response.",
+			"I can’t always {respond} right away. Please {request}.",
+			"I can’t keep up with {contact}. Please ease off.",
+			"Please {request}.",
+			"Please {request}, and give me time to get back to you.",
+			"It’s too much. Please {request}.",
 		],
 		neutral: [
-			"I can’t keep up with {contact}. Please {request}, and give me time to get back to you. Thanks.",
-			"I know you like to hear back quickly. I {respond} when I’m able to, so please {request}.",
-			"I’m not always free to {respond}, and {contact} is more than I can manage. I’d appreciate it if you’d ease off a bit.",
-			"I understand wanting to stay in touch. A slower pace works better for me, so please {request}.",
-			"If I don’t {respond} right away, there’s no need to try again. I’d like you to {request}. Thanks for understanding.",
-			"We seem to have different habits around keeping in touch. I need you to {request}. That would help a lot.",
-			"I’d rather say this than just go quiet. I find {contact} hard to keep up with, so please slow it down.",
+			"I can’t keep up with {contact}. Please ease off a bit, and give me time to get back to you.",
+			"I know you like to hear back quickly, but I can’t always {respond}. Please {request}.",
+			"I’m not always free to {respond}, and I can’t keep up with {contact}. Let’s dial it back a bit.",
+			"I get that you want to stay in touch. A slower pace works better for me, so please {request}.",
+			"If I don’t {respond} right away, there’s no need to try again. I just can’t keep up with {contact}.",
+			"I’m not always on my phone, and I can’t keep up with {contact}. Let’s slow it down.",
+			"Sorry, I can’t keep up with {contact}. Please ease off, and trust me to {respond} when I can.",
 		],
 		warm: [
 			{
 				personal:
-					"I know it’s frustrating to wait for a response. I can’t keep up with {contact}, so I need you to {request}. Being slow to answer doesn’t mean I don’t care.",
-				work: "I know it’s frustrating to wait for a response. I can’t keep up with {contact}, so I need you to {request}. I can give you better answers that way.",
+					"I know {empathy}. I can’t keep up with {contact}, though, so please ease off a little. Being slow doesn’t mean I don’t care.",
+				work: "I know {empathy}. I can’t keep up with {contact}, though, so please ease off a little. You’ll get better answers from me that way.",
 			},
 			{
 				personal:
-					"I appreciate that you think of me so often. It’s more than I can keep up with, though, so please {request}. Thank you for being patient with me.",
-				work: "I appreciate that you keep me informed. It’s more than I can keep up with, though, so please {request}. Thank you for being patient with me.",
+					"It’s sweet that you think of me so often. It’s more than I can keep up with, though, so please {request}. I do like hearing from you.",
+				work: "I appreciate you keeping me in the loop. It’s more than I can keep up with, though, so please {request}. I do like hearing from you.",
 			},
-			"I don’t want you to feel ignored, so I’d rather be honest. I need more time away from my phone, and I’m asking you to {request}. It would really help.",
-			"I know silence is easy to read into. Usually it only means I’m in the middle of something. Please {request}, and trust me to {respond} when I can.",
-			"I can tell that staying in touch is important to you. I get overwhelmed by {contact}, so I need us to slow down. I’d rather talk less often and give you my full attention.",
-			"I know you don’t mean to put pressure on me. It does feel that way sometimes, so please {request}. I’m saying it because I want things to stay good between us.",
+			"I know {empathy}, and I never want you to feel ignored. I just need more time off my phone, so please {request}.",
+			"I know it’s easy to worry when I go quiet. Usually I’m just in the middle of something. Please {request}, and trust me to {respond} when I can.",
+			"I know {empathy}, and I appreciate that. I get overwhelmed by {contact}, so let’s slow down. I’d rather talk less and really listen.",
+			"I know you don’t mean to put pressure on me, and I’m sorry if I’ve left you hanging. I can’t always {respond}, so please {request}.",
 			{
 				personal:
-					"This is a little hard to say, because I don’t want it to sound unkind. I need you to {request}. I enjoy hearing from you more when I’m not rushing to keep up.",
-				work: "This is a little hard to say, because I don’t want it to sound unkind. I need you to {request}. I value working with you, and fewer interruptions would help me a lot.",
+					"I know {empathy}, and I’m glad you think of me. I do need you to {request}. It’s nicer to talk when I’m not rushing.",
+				work: "I know {empathy}, and I want to be helpful. I do need you to {request}. It’s nicer to talk when I’m not rushing.",
 			},
 		],
 	},

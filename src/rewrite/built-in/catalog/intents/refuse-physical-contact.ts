@@ -1,14 +1,19 @@
 import type { CatalogEntry } from "../catalog-entry";
 
 export const REFUSE_PHYSICAL_CONTACT: CatalogEntry = {
-	slots: { action: "touch me", behavior: "touching me", contact: "being touched" },
+	slots: {
+		action: "touch me",
+		behavior: "touching me",
+		contact: "being touched",
+		empathy: "you might not see it the way I do",
+	},
 	situations: [
 		{
 			cues: ["sex|sleep with|intimacy|intimate|in the mood|nudes|further than \\w+"],
 			slots: {
-				action: { personal: "pressure me to be intimate", work: "push for anything physical" },
+				action: { personal: "push me to be intimate", work: "push for anything physical" },
 				behavior: {
-					personal: "pressuring me to be intimate",
+					personal: "pushing me to be intimate",
 					work: "pushing for anything physical",
 				},
 				contact: "being pushed into anything physical",
@@ -34,7 +39,12 @@ export const REFUSE_PHYSICAL_CONTACT: CatalogEntry = {
 		},
 		{
 			cues: ["hug(?:s|ged|ging|ger)?"],
-			slots: { action: "hug me", behavior: "hugging me", contact: "being hugged" },
+			slots: {
+				action: "hug me",
+				behavior: "hugging me",
+				contact: "being hugged",
+				empathy: "hugs come naturally to you",
+			},
 		},
 		{
 			cues: ["kiss(?:es|ed|ing)?"],
@@ -55,25 +65,25 @@ export const REFUSE_PHYSICAL_CONTACT: CatalogEntry = {
 			"Do not {action} again.",
 			"I need you to stop {behavior}.",
 			"I don’t want you to {action}.",
-			"It’s not okay to {action}. It needs to stop.",
+			"Don’t {action}. It’s not okay.",
 		],
 		neutral: [
-			"I want to be clear about this. I’m not comfortable with {contact}, and I need it to stop.",
-			"Whatever the intention, I don’t want you to {action}. Please respect that from now on.",
-			"You may see it differently, but this is my decision. Please don’t {action}.",
-			"I’m saying this directly so there’s no confusion. I need you to stop {behavior}. Thank you.",
-			"It may not seem like much to you. I’m not okay with {contact}, and I’m asking you to take that seriously.",
-			"In case it hasn’t been clear, {contact} makes me uncomfortable. Please don’t do it again.",
-			"I don’t want an argument about it. I just need you to stop {behavior}. Thanks for respecting that.",
+			"I’m not comfortable with {contact}, however it’s meant. I need it to stop now.",
+			"Whatever you mean by it, I don’t want you to {action}. Please respect that from now on.",
+			"You might see it differently, but this is up to me. Please don’t {action}.",
+			"It makes me uncomfortable, and I don’t want it happening again. Please stop {behavior}.",
+			"It might not seem like much to you, but I’m not okay with {contact}. Please take that seriously.",
+			"In case it hasn’t been clear, I don’t like {contact}. Please don’t do it again.",
+			"This isn’t up for debate, and it’s not a joke. I need you to stop {behavior}.",
 		],
 		warm: [
-			"I know this may be uncomfortable to hear. I’m not okay with {contact}, and I need it to stop. Thank you for taking me seriously.",
-			"You may not have realized how it feels for me, so I’m telling you plainly. I don’t want you to {action}. I appreciate you respecting that.",
-			"I understand that people feel differently about these things. For me it’s a firm no, so please don’t {action}. Thank you for listening.",
-			"This isn’t an easy thing to bring up, and I’m not saying it to embarrass you. I need you to stop {behavior}. I appreciate you hearing that.",
-			"I realize this might come as a surprise. {contact} makes me uncomfortable, and I’m asking you not to do it again. Thank you for understanding.",
-			"I’d like to say this calmly and without any unkindness. Please stop {behavior}. It matters a great deal to me that you respect this.",
-			"I know a message like this can be awkward to get. I still need to say it: please don’t {action}. Thank you for accepting that.",
+			"I know {empathy}. I’m still not okay with {contact}, and I need it to stop. Thank you for taking me seriously.",
+			"You might not have realized how uncomfortable it makes me. I don’t want you to {action}. I’m trusting you to respect that.",
+			"I know everyone’s comfortable with different things. For me this is a firm no, so please don’t {action}. Thank you for remembering that.",
+			"I know {empathy}, and I don’t want to embarrass you. I do need you to stop {behavior}, starting now.",
+			"This might come as a surprise, and I get that. I really don’t like {contact}, so please don’t do it again.",
+			"I understand {empathy}. It doesn’t feel okay to me, so please stop {behavior}. It matters a lot that you respect this.",
+			"I know {empathy}, and I’m not trying to be unkind. Please don’t {action}. I need to be able to count on that.",
 		],
 	},
 };

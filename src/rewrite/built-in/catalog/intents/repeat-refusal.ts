@@ -1,37 +1,55 @@
 import type { CatalogEntry } from "../catalog-entry";
+import { BELONGING } from "../lexicons/belongings";
 
 export const REPEAT_REFUSAL: CatalogEntry = {
+	slots: { subject: "" },
+	situations: [
+		{
+			cues: [
+				`(?:borrow|(?:lend|sell)(?:ing)? \\w+|borrowing) (?:my|the) ${BELONGING}`,
+				"(?:about|no to|ask\\w* for|(?:come|coming|go|going) (?:to|on)) (?:(?:the|a|her|his|their|your) )?(loan|money|wedding|party|trip|shift|job)",
+			],
+			slots: { subject: "about the {capture}" },
+		},
+		{
+			cues: [
+				"(?:about|no to|(?:come|coming|home) for|host|hosting) (christmas|thanksgiving|easter|the holidays)",
+			],
+			slots: { subject: "about {capture}" },
+		},
+		{ cues: ["baby ?sit(?:ting)?"], slots: { subject: "about babysitting" } },
+	],
 	templates: {
 		cold: [
-			"My answer is still no.",
-			"I’ve given you my answer. Please stop asking.",
-			"I said no, and that hasn’t changed.",
-			"My decision is final. Please don’t ask again.",
-			"It’s still a no. I won’t be discussing it further.",
-			"I’m not going to change my mind.",
-			"The answer is the same. Please let it go.",
+			"My answer {subject} is still no.",
+			"I’ve given you my answer {subject}. Please stop asking.",
+			"I said no, and I meant it.",
+			"It’s a no. Please don’t ask {subject} again.",
+			"It’s still a no. I’m done discussing it.",
+			"I’m not going to change my mind {subject}.",
+			"Same answer as before. Please let it go.",
 		],
 		neutral: [
-			"I understand you’d like a different answer. Mine hasn’t changed, so please don’t keep asking.",
-			"I’ve heard your reasons, and it’s still a no. I’d appreciate it if we could leave it there.",
-			"I know this isn’t what you wanted. My decision stands, and I’d like us to move on.",
-			"I did think about it before I answered. It’s still no, and asking again won’t change that. Thanks for respecting it.",
-			"I don’t want to give you the impression that this is still open. I’ve decided, and the answer is no.",
-			"I realize you feel strongly about this. My answer is the same as before, so let’s put it to rest.",
-			"We see this differently, and that’s okay. I’ve said no, and I need you to accept that.",
+			"I know you’d like a different answer, but I haven’t changed my mind {subject}. Please don’t keep asking.",
+			"I’ve heard your reasons, and my answer {subject} is still no. Let’s leave it there.",
+			"I know it’s not what you wanted, but I’ve made up my mind {subject}. Let’s move on.",
+			"I did think about it before I answered. It’s still no, and asking again won’t change that.",
+			"Sorry, but my answer {subject} is still no. I don’t want you waiting for it to change.",
+			"I get that you feel strongly about it. My answer’s the same as before, so let’s put it to rest.",
+			"We see this differently, and that’s okay. My answer {subject} is no, and I need you to accept that.",
 		],
 		warm: [
-			"I know you’re disappointed, and I can see how much you want this. My answer hasn’t changed. I’d really like us to leave it there and not let it come between us.",
-			"I understand why you keep coming back to it, and I have listened. It’s still a no. It would mean a lot to me if you could accept that.",
+			"I know you’re disappointed, and I can see how much you want this. I haven’t changed my mind {subject}. Let’s not fall out over it.",
+			"I get why you keep coming back to it, and I really have listened. It’s still a no. It’d mean a lot if you could let it go.",
 			{
 				personal:
-					"I know no is hard to hear, and I don’t enjoy repeating it. My decision stands. I’m saying no to this, and I still care about you.",
-				work: "I know no is hard to hear, and I don’t enjoy repeating it. My decision stands. I’m saying no to this, and I still value working with you.",
+					"I know no is hard to hear, and I’m sorry. My answer {subject} is the same. I’m saying no to this, not to you.",
+				work: "I know no is hard to hear, and I’m sorry. My answer {subject} is the same. I’m saying no to this, and I still like working with you.",
 			},
-			"I can tell this is important to you, so I didn’t answer lightly. It’s still no, and I need you to stop asking. Thank you for respecting that, even if you don’t agree.",
-			"It’s okay to be frustrated with me about this. I’m not going to change my mind, and I don’t want to give you false hope. I’d like things to be good between us all the same.",
-			"I appreciate that you see it differently, and you’ve made your case. The answer is still no. I’d much rather we moved on than kept going in circles.",
-			"I realize you were hoping I’d come around. I haven’t, and I’m asking you to let it rest. I’m being this clear because I respect you.",
+			"I can tell this is important to you, and I’m sorry to disappoint you again. My answer {subject} is still no, so please stop asking.",
+			"It’s okay to be frustrated with me, I might be too in your shoes. I’m not going to change my mind {subject}. I hope we’re still good.",
+			"I know you see it differently, and you’ve made your case. The answer’s still no. I’d much rather get back to normal than keep going in circles.",
+			"I know you were hoping I’d come around, and I’m sorry it’s a letdown. I haven’t changed my mind {subject}. Please let it rest now.",
 		],
 	},
 };

@@ -7,7 +7,8 @@ const POSTING_VERBS = "(?:post(?:s|ed|ing)?|upload(?:s|ed|ing)?)";
 export const REQUEST_PRIVACY: CatalogEntry = {
 	slots: {
 		request: "respect my privacy",
-		prohibition: "take my privacy lightly",
+		prohibition: "get into my private business",
+		empathy: "you probably meant no harm",
 	},
 	excludedContexts: ["i(?: \\w+)? CUE"],
 	situations: [
@@ -16,41 +17,75 @@ export const REQUEST_PRIVACY: CatalogEntry = {
 			slots: {
 				request: "keep my {capture} off social media",
 				prohibition: "post about my {capture} without asking",
+				empathy: "you’re proud and want to share",
 			},
 		},
 		{
 			cues: [
 				`${SNOOPING_VERBS} my (phone|messages|texts|emails?|diary|journal|mail|post|room|bag|laptop|desk|drawers)(?! and my)`,
 			],
-			slots: { request: "treat my {capture} as private", prohibition: "go through my {capture}" },
+			slots: { request: "stay out of my {capture}", prohibition: "go through my {capture}" },
 		},
 		{
 			cues: [`${SNOOPING_VERBS} my (?:stuff|things|shit|belongings|closet|wardrobe|purse|bedroom)`],
-			slots: { request: "treat my things as private", prohibition: "go through my things" },
+			slots: { request: "stay out of my things", prohibition: "go through my things" },
 		},
 		{
 			cues: [
-				`${POSTING_VERBS}|tag(?:s|ged|ging) me|(?:put|shar)\\w*(?: \\w+){1,5} on (?:facebook|instagram|insta|tiktok)`,
+				`${POSTING_VERBS}|tag(?:s|ged|ging) me|(?:photo|picture|pic|video)s? of me down|(?:put|shar)\\w*(?: \\w+){1,5} on (?:facebook|instagram|insta|tiktok)`,
 			],
 			slots: {
-				request: "check with me before posting anything about my life",
-				prohibition: "post about my life without asking",
+				request: "ask before you post anything about me",
+				prohibition: "post about me without asking",
+				empathy: "you like sharing things online",
 			},
 		},
 		{
 			cues: ["my location|track(?:s|ed|ing)? (?:me|my|where)|life ?360|air ?tag|location sharing"],
-			slots: { request: "let me keep my location to myself", prohibition: "track where I am" },
+			slots: {
+				request: "stop checking my location",
+				prohibition: "track where I am",
+				empathy: "you like knowing I’m safe",
+			},
+		},
+		{
+			cues: ["(?:gave|gives?|giving|shared|passed)(?: \\w+)? my (?:phone )?(number|address)"],
+			slots: {
+				request: "keep my {capture} to yourself",
+				prohibition: "give out my {capture} without asking",
+			},
+		},
+		{
+			cues: ["announc\\w+ (?:my|our)|(?:shared|told \\w+) (?:my|our) news"],
+			slots: {
+				request: "let me share my own news",
+				prohibition: "share my news for me",
+				empathy: "news is hard to sit on",
+			},
 		},
 		{
 			cues: [
-				"gossip\\w*|blab\\w*|in confidence|my secrets?|spread(?:s|ing)?",
+				"gossip\\w*|blab\\w*|in confidence|my secrets?|spread(?:s|ing)?|now (?:every(?:one|body)|the (?:whole|entire) \\w+) knows",
 				"(?:told|tells|telling) (?:every(?:one|body)|people|(?:the|my|our) (?:whole|entire)|all (?:her|his|their|your|our|my)|half the)",
+				"(?:told|tells|telling) (?:her|his|their|your|my) \\w+ (?:about my|about our|that i|im|i was)",
 			],
 			isFallback: true,
 			slots: {
-				request: "keep what you know about me to yourself",
-				prohibition: "share my personal business with other people",
+				request: "keep my business to yourself",
+				prohibition: "tell other people my business",
+				empathy: "things can slip out",
 			},
+		},
+		{
+			cues: ["screenshot\\w*(?: of)? (?:our|my)"],
+			slots: {
+				request: "keep our messages between us",
+				prohibition: "share screenshots of my messages",
+			},
+		},
+		{
+			cues: ["(?:wants?|for|demand\\w*) my(?: \\w+)? (passwords?|passcode)"],
+			slots: { request: "stop asking for my {capture}", prohibition: "ask for my {capture}" },
 		},
 	],
 	templates: {
@@ -60,30 +95,30 @@ export const REQUEST_PRIVACY: CatalogEntry = {
 			"Don’t {prohibition}.",
 			"From now on, please {request}.",
 			"It’s not okay to {prohibition}.",
-			"I expect you to {request}.",
-			"I’m asking you not to {prohibition}.",
+			"Please {request}.",
+			"I don’t want you to {prohibition}.",
 		],
 		neutral: [
-			"My privacy is important to me. Please {request} from now on. Thanks for understanding.",
-			"You may not have thought much of it, but it matters to me. Please don’t {prohibition}.",
-			"I want to be clear so there’s no confusion later. I need you to {request}. Thank you.",
-			"We may draw the line in different places. I’m asking you not to {prohibition}, and I’d appreciate you sticking to that.",
-			"Whatever the reason, I’m not comfortable with it. Please {request}. It would make a real difference.",
-			"I’d rather tell you directly than let it bother me. Please don’t {prohibition}. Thanks for taking this seriously.",
-			"I understand you might see it differently. I like to decide who knows what about me, so please {request}.",
+			"My privacy really matters to me, so from now on, please {request}.",
+			"You might not have thought much of it, but it bothers me. Please don’t {prohibition}.",
+			"Some things are just mine, and I’d like to keep it that way. I need you to {request}.",
+			"We might draw the line in different places, but this one matters to me. Please don’t {prohibition}.",
+			"Whatever the reason, I’m not comfortable with it. Please {request} from here on.",
+			"I don’t want to make a big thing of it, but please don’t {prohibition}.",
+			"I like to decide who knows what about me, so please {request}.",
 		],
 		warm: [
-			"I don’t think you meant any harm. It left me feeling exposed, though, so I need you to {request}. I’m telling you because I want to be able to trust you.",
-			"I know it may not have seemed like a big deal. It is to me, so please don’t {prohibition}. I’d be really grateful.",
+			"I know {empathy}. I’m just not comfortable with it, so please {request}. I want to be able to trust you.",
+			"I don’t think you meant to upset me, and I know it might seem small. It’s a big deal to me, so please don’t {prohibition}.",
+			"I get that {empathy}. I still need you to {request}. I’d feel so much more at ease with you.",
+			"I know {empathy}, and I don’t want you to feel bad. Just please don’t {prohibition}. Trust between us means a lot to me.",
+			"I know you might not mind if it were you, and that’s fair. I’m more private than that, so please {request}. Thanks for being careful with that.",
+			"You probably didn’t realize how it would feel for me. Please don’t {prohibition}. I’d hate to have my guard up around you.",
 			{
 				personal:
-					"I understand it may have come from a good place. Some things I need to keep for myself, so please {request}. It would help me feel much more at ease with you.",
-				work: "I appreciate that it was probably well meant. Some things I need to keep for myself, so please {request}. It would help me feel much more at ease with you.",
+					"I know {empathy}, and I care about you. I do need you to {request}, even if it takes some getting used to.",
+				work: "I know {empathy}, and I like working with you. I do need you to {request}, even if it takes some getting used to.",
 			},
-			"This is awkward to bring up, and I’m not trying to make you feel bad. I’m asking you not to {prohibition}. Trust between us matters a lot to me.",
-			"I understand we may have different ideas about what’s private. I need you to {request}, even if you wouldn’t mind in my place. Thank you for hearing me out.",
-			"You might not have realized how this would feel for me. Please don’t {prohibition}. I’d much rather say so than become guarded around you.",
-			"I’d like things to stay good between us, so I want to be honest. I need you to {request}. I know that may take some getting used to, and I appreciate it.",
 		],
 	},
 };

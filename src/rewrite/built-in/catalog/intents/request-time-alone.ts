@@ -1,41 +1,66 @@
 import type { CatalogEntry } from "../catalog-entry";
 
+const NEED =
+	"(?:(?:(?<=^|[.,] )|i )(?:just |really )?(?:need|want)|give me|let me have|can i have)(?: just)?";
+
 export const REQUEST_TIME_ALONE: CatalogEntry = {
+	slots: { duration: "some time", occasion: "" },
+	situations: [
+		{
+			cues: [
+				`${NEED} (tonight|today|tomorrow|(?:this|the|a) weekend|a few (?:days|hours)|a couple of days|a day|a week|an hour)(?! of )`,
+				"(?:to be|left|leave me) alone (tonight|today|this weekend)",
+			],
+			slots: { duration: "{capture}" },
+		},
+		{
+			cues: [`${NEED} (?:an?|one)(?: single| quiet)? (?:evening|night)`],
+			slots: { duration: "an evening" },
+		},
+		{
+			cues: [`${NEED} one(?: single| quiet)? (day|weekend|morning)`],
+			slots: { duration: "a {capture}" },
+		},
+		{
+			cues: ["(?:when|second|minute|moment|as soon as) i (?:get home|come home|walk in)"],
+			slots: { occasion: "when I get home" },
+		},
+	],
 	templates: {
 		cold: [
-			"I need some time to myself.",
-			"I’m taking some time on my own. Please give me room.",
-			"I need some space for now.",
-			"Please give me some time alone.",
-			"I’m going to keep to myself for a bit.",
-			"I need a little quiet time. Please let me have it.",
-			"I’m taking a breather. Please don’t press me.",
+			"I need {duration} to myself {occasion}.",
+			"I’m taking {duration} for myself {occasion}.",
+			"I need some space. Please give me {duration} {occasion}.",
+			"Please give me {duration} alone {occasion}.",
+			"I need {duration} on my own {occasion}.",
+			"Please let me have {duration} to myself {occasion}.",
+			"I’m going to take {duration} alone {occasion}.",
 		],
 		neutral: [
-			"I wanted to let you know that I’m taking a bit of time on my own. It isn’t permanent. Thanks for understanding.",
-			"I know you’d like more of my time. Right now I need some of it to myself, and I’d appreciate your patience.",
-			"If I seem quiet, it’s because I need some time alone. There’s nothing you need to do except give me a little room.",
-			"I’d rather tell you than just go quiet: I need some space for a bit. Thanks for respecting that.",
-			"I realize the timing may not suit you. I need some time by myself to recharge, and I appreciate you giving me that.",
-			"I do better when I get some time alone, and I need some now. Please don’t read too much into it.",
-			"I understand you might want to talk. For the moment I need to be on my own. Thanks for bearing with me.",
+			"I’m running low and need {duration} on my own {occasion}. It’s just to recharge.",
+			"I know you’d like more time with me, but I need {duration} to myself {occasion}. It helps me reset.",
+			"If I seem quiet, I just need {duration} alone {occasion}. There’s nothing you need to fix.",
+			"I’m feeling a bit worn out, so I’m taking {duration} for myself {occasion}. No need to check on me.",
+			"Sorry if the timing’s not great, but I need {duration} by myself {occasion} to recharge.",
+			"I do better with a bit of quiet, so I’m taking {duration} alone {occasion}. Please don’t read into it.",
+			"I know you might want company, but I’m not up for it. I need {duration} to myself {occasion}.",
 		],
 		warm: [
 			{
 				personal:
-					"I know it can be worrying when someone asks for space. I just need a bit of time on my own. You matter to me, and that isn’t changing.",
-				work: "I know it can be worrying when someone asks for space. I just need a bit of time on my own. I value working with you, and that isn’t changing.",
+					"I know it can be worrying when someone asks for space. I just need {duration} on my own {occasion}. You matter to me, and I’m not going anywhere.",
+				work: "I know it can be worrying when someone asks for space. I just need {duration} on my own {occasion}. I like working with you, and that’s not changing.",
 			},
 			{
 				personal:
-					"It means a lot that you want to spend time with me. Right now I need some quiet time to myself. I’m better company when I’ve had it, so thank you for being patient.",
-				work: "I appreciate that you like to check in. Right now I need some quiet time to myself. I’m better company when I’ve had it, so thank you for being patient.",
+					"It means a lot that you want to be around me. I need {duration} to myself {occasion}, that’s all. I’m much better company afterwards.",
+				work: "It’s kind of you to check in on me. I need {duration} to myself {occasion}, that’s all. I’m much better company afterwards.",
 			},
-			"I don’t want you to feel shut out, so I’m telling you what’s going on. I need some time alone to recharge. It’s a pause, and nothing more than that.",
-			"I know we don’t always need the same amount of company, and that’s okay. I need a little time by myself. Giving me that is one of the kindest things you could do.",
-			"This might not be easy to hear, and I don’t mean it to hurt. I need some space for a little while. I’m asking because I want things to be good between us.",
-			"I realize my being quiet can be confusing. I’m running low, and time on my own is how I get back to myself. Thank you for giving me room, it means a lot.",
-			"I appreciate you, and I’d like to be honest with you. I need a bit of time alone right now. Please don’t take it as me pulling away for good.",
+			"I know you like having me around, and I don’t want you to feel shut out. I need {duration} alone {occasion}. It’s only a breather.",
+			"I know you need less alone time than I do, and that’s okay. I need {duration} by myself {occasion}. It’s one of the kindest things you could give me.",
+			"I’m sorry if this stings, because I really do like your company. I just need {duration} to myself {occasion} to feel like me again.",
+			"I know it can be confusing when I go quiet, and I’m sorry. I’m running low and need {duration} on my own {occasion}. Thanks for letting me recharge.",
+			"I appreciate you, and I know you’d rather have me around. I need {duration} by myself {occasion}. Please don’t take it as me pulling away.",
 		],
 	},
 };

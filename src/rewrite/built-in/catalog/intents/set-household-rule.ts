@@ -3,22 +3,38 @@ import { BELONGING } from "../lexicons/belongings";
 
 const TAKING_VERBS =
 	"(?:takes?|taking|took|borrow\\w*|uses?|using|used|wears?|wearing|wore|steal\\w*|stole)";
-const FOODS = "food|leftovers|groceries|snacks|lunch|milk|coffee|yogh?urts?|eggs|cereal|beer|wine";
+const FOODS = "food|leftovers|groceries|snacks|lunch|yogh?urts?|eggs|cereal|bread|cheese";
+const GROCERY_EMPATHY = "it’s tempting when it’s right there";
+const BORROWING_EMPATHY = "it’s handy to grab what’s there";
+const CHORE_EMPATHY = "chores are no fun after a long day";
 
 export const SET_HOUSEHOLD_RULE: CatalogEntry = {
 	slots: {
-		request: "be more considerate of my space and my things",
-		rule: "take more care with shared space and with what’s mine",
+		request: "be more careful with my space and my stuff",
+		rule: "respect my space and my things",
+		empathy: "we do things differently",
 	},
+	excludedContexts: ["i (?:do|did|wash|washed)(?: all)?(?: the)? CUE", "i CUE", "CUE about"],
 	situations: [
 		{
 			cues: [
-				`(?:${TAKING_VERBS}|drinks?|drinking|drank|finish\\w*|hands off)(?: all| all of)? my(?: \\w+)? (?:${FOODS})`,
+				`(?:${TAKING_VERBS}|finish\\w*|hands off)(?: all| all of)? my(?: \\w+)? (?:${FOODS})`,
 				"(?<!(?:dog|puppy|cat) )(?:eats?|eating|ate)(?: up)?(?: all| all of)? my",
 			],
 			slots: {
-				request: "check with me before you have any of my food or drinks",
-				rule: "leave my food and drinks for me",
+				request: "ask before you take my food",
+				rule: "stop eating my food",
+				empathy: GROCERY_EMPATHY,
+			},
+		},
+		{
+			cues: [
+				`(?:${TAKING_VERBS}|drinks?|drinking|drank|finish\\w*)(?: all| all of)? my(?: \\w+)? (milk|coffee|beer|wine|juice|soda)`,
+			],
+			slots: {
+				request: "ask before you take my {capture}",
+				rule: "stop drinking my {capture}",
+				empathy: GROCERY_EMPATHY,
 			},
 		},
 		{
@@ -26,13 +42,18 @@ export const SET_HOUSEHOLD_RULE: CatalogEntry = {
 				"(?:park|block)\\w*(?: \\w+){0,3} (?:my|our) (driveway|(?:parking )?(?:spot|space)|garage)",
 				"my (parking (?:spot|space))",
 			],
-			slots: { request: "keep my {capture} clear", rule: "leave my {capture} free for me" },
+			slots: {
+				request: "keep my {capture} clear",
+				rule: "park somewhere else",
+				empathy: "parking is a pain",
+			},
 		},
 		{
 			cues: [`${TAKING_VERBS} my ${BELONGING}(?!,| and my)`],
 			slots: {
-				request: "get my okay before you borrow my {capture}",
+				request: "ask before you borrow my {capture}",
 				rule: "check with me before using my {capture}",
+				empathy: BORROWING_EMPATHY,
 			},
 		},
 		{
@@ -41,32 +62,49 @@ export const SET_HOUSEHOLD_RULE: CatalogEntry = {
 				"leave my (?:stuff|things|shit) alone|(?:hands off|touch\\w*) my(?! food)",
 			],
 			slots: {
-				request: "get my okay before you use my things",
-				rule: "check with me before borrowing anything of mine",
+				request: "ask before you use my things",
+				rule: "check with me before using my stuff",
+				empathy: BORROWING_EMPATHY,
 			},
 		},
 		{
-			cues: ["dishes|(?:dirty|crusty) (?:plates|pans)|washing up"],
+			cues: [
+				"dishes|(?:dirty|crusty) (?:plates|pans)|(?:pans|plates|pots) (?:soaking|in the sink)|washing up|sink(?: \\w+){0,2} full",
+			],
 			exclusions: ["laundry|trash|rubbish|garbage|socks|towels|bathroom"],
-			slots: { request: "wash your dishes after you use them", rule: "keep on top of your dishes" },
+			slots: {
+				request: "wash your dishes the same day",
+				rule: "do your dishes",
+				empathy: CHORE_EMPATHY,
+			},
 		},
 		{
 			cues: [
-				"nois[ey]|loud(?:ly)?|blast\\w+(?: \\w+)? (?:music|tv)|blaring|full volume|bass|stomping|bark(?:s|ed|ing)",
+				"nois[ey]|loud(?:ly)?|blast\\w+(?: \\w+)? (?:music|tv)|blaring|full volume|bass|drums|drumming|stomping|(?:screaming|yelling|shouting) (?:until|till|all night)|bark(?:s|ed|ing)",
 			],
-			slots: { request: "keep the noise down", rule: "keep things quieter" },
+			slots: {
+				request: "keep the noise down",
+				rule: "keep it down",
+				empathy: "it’s hard to tell how far sound carries",
+			},
 		},
 		{
-			cues: ["smok(?:es?|ed|ing)(?! alarm| detector)"],
-			slots: { request: "keep smoke away from my space", rule: "smoke somewhere else" },
+			cues: ["smok(?:es?|ed|ing)(?! alarm| detector)|weed|cigarettes?"],
+			slots: {
+				request: "take the smoking somewhere else",
+				rule: "smoke somewhere else",
+				empathy: "it’s hard to tell how far the smell travels",
+			},
 		},
 		{
 			cues: [
 				"(?:people|friends|guests|strangers|randoms|boyfriend|girlfriend|bf|gf)(?: is| are| stays?| sleeps?)?(?: always)? (?:over|round)|(?:throws?|throwing|threw)(?: a)? part(?:y|ies)",
+				"(?:boyfriend|girlfriend|bf|gf)(?: \\w+)? (?:lives here|moved in)",
 			],
 			slots: {
 				request: "check with me before having people over",
-				rule: "talk to me first about guests",
+				rule: "ask me before you have people over",
+				empathy: "it’s your home too",
 			},
 		},
 		{
@@ -75,25 +113,71 @@ export const SET_HOUSEHOLD_RULE: CatalogEntry = {
 		},
 		{
 			cues: ["chores?|housework|rota|lifts? a finger"],
-			slots: { request: "do your share of the chores", rule: "take on your part of the housework" },
+			slots: {
+				request: "do your share of the chores",
+				rule: "pitch in more around the house",
+				empathy: CHORE_EMPATHY,
+			},
+		},
+		{
+			cues: [
+				"tak\\w+ out the (trash|garbage|rubbish|bins?|recycling)|the (trash|garbage|rubbish|bins?|recycling) out",
+			],
+			slots: {
+				request: "take your turn with the {capture}",
+				rule: "take the {capture} out",
+				empathy: CHORE_EMPATHY,
+			},
+		},
+		{
+			cues: ["(towels|clothes|socks) (?:on|all over) the (?:\\w+ )?floor"],
+			slots: {
+				request: "keep your {capture} off the floor",
+				rule: "pick up your {capture}",
+				empathy: "it’s easy to forget",
+			},
+		},
+		{
+			cues: ["in the (?:washer|dryer|washing machine)"],
+			slots: {
+				request: "move your laundry when it’s done",
+				rule: "take your laundry out when it’s done",
+				empathy: "it’s easy to forget",
+			},
 		},
 		{
 			cues: ["doors?(?: \\w+)? unlocked|lock the(?: front)? door"],
-			slots: { request: "lock the door behind you", rule: "make sure the door is locked" },
+			slots: {
+				request: "lock the door behind you",
+				rule: "keep the door locked",
+				empathy: "it’s easy to forget",
+			},
+		},
+		{
+			cues: ["(?:leaves?|leaving|left)(?: \\w+){1,2} lights? on"],
+			slots: {
+				request: "turn the lights off when you leave",
+				rule: "turn the lights off",
+				empathy: "it’s easy to forget",
+			},
 		},
 		{
 			cues: ["thermostat"],
 			slots: {
 				request: "check with me before changing the thermostat",
-				rule: "talk to me before you adjust the thermostat",
+				rule: "ask before you change the thermostat",
 			},
 		},
 		{
 			cues: [
-				"mess|messy|filthy?|pigsty|slob|dirty|crumbs|dishes|maid|clean(?:s|ing)? up|never cleans?|trash|rubbish|garbage|on the floor",
+				"mess|messy|filthy?|pigsty|slob|dirty|crumbs|dishes|maid|clean(?:s|ing)? up|never cleans?|trash|rubbish|garbage|on the floor|hairs? in the (?:drain|sink|shower)|mou?ldy",
 			],
 			isFallback: true,
-			slots: { request: "clean up after yourself", rule: "do your part to keep things clean" },
+			slots: {
+				request: "clean up after yourself",
+				rule: "help keep the place clean",
+				empathy: CHORE_EMPATHY,
+			},
 		},
 	],
 	templates: {
@@ -102,27 +186,27 @@ export const SET_HOUSEHOLD_RULE: CatalogEntry = {
 			"I need you to {rule}.",
 			"From now on, {request}.",
 			"Please {rule}.",
-			"I’m asking you to {request}.",
-			"I expect you to {rule}.",
-			"I need you to {request}, starting now.",
+			"Please {request}. I mean it.",
+			"You need to {rule}.",
+			"I need you to {request}.",
 		],
 		neutral: [
-			"I know we all have our own habits. I do need you to {rule}. Thanks.",
-			"There’s one thing I’d like to sort out: please {request}. It would make a real difference.",
-			"You may not have noticed that this affects me. Please {rule}. I’d appreciate it.",
-			"I’d rather mention this than let it build up. I need you to {request}. Thanks for understanding.",
-			"It might seem minor, but it matters to me. Please {rule} from now on.",
-			"I’d like things to run smoothly for both of us. For that, I need you to {request}. Thank you.",
-			"I realize we may see this differently. Even so, I’m asking you to {rule}. That would help a lot.",
+			"I know we all have our own habits, but I need you to {rule}. It’s been bugging me.",
+			"Quick thing: please {request}. It’d make life a lot easier for me.",
+			"You might not have noticed, but this has been getting to me. Please {rule}.",
+			"Before this turns into a bigger thing, I need you to {request}. Thanks for sorting it out.",
+			"It might seem small, but it matters to me. Please {rule} from now on.",
+			"I’d like things to run smoothly for both of us, so please {request}.",
+			"I know it might not bother you, but it does bother me. Please {rule}.",
 		],
 		warm: [
-			"I know you’re not doing it to bother me. It does get to me, though, so I need you to {rule}. I’m bringing it up because I want us to get along.",
-			"I know it’s easy to lose track of these things when life is busy. Please {request}. It would mean a lot, and I’d really appreciate the effort.",
-			"This is a bit awkward to raise, and I don’t want it to become a sore spot. I need you to {rule}. Thank you for hearing me out.",
-			"I’m sure I have habits that take some patience too. This one matters to me, so please {request}. I’d like us both to feel comfortable here.",
-			"You may not realize how much this affects my day, so I wanted to say it kindly. I need you to {rule}. I’d be really grateful.",
-			"I know nobody enjoys getting a message like this. I’m just asking you to {request}. Being on good terms with you is important to me.",
-			"I understand it may not feel like a big deal from your side. It is for me, so please {rule}. I’d much rather talk about it than quietly stew.",
+			"I know {empathy}, and you’re not doing it to annoy me. I do need you to {rule}, though. I really want us to get along.",
+			"I know {empathy}, and I hate to nag. Please {request}. I’d really appreciate the effort.",
+			"I know {empathy}, and I’m sure you mean no harm. I just need you to {rule}. It’d make my day so much easier.",
+			"I’m sure I have habits that bug you too. This one matters to me, so please {request}. I want us both to be comfortable here.",
+			"I get that {empathy}, and I don’t want you to feel bad. I just need you to {rule}. It’d be a big help around here.",
+			"Sorry to be a pain about this, I know {empathy}. Please {request}. I like being on good terms with you.",
+			"It probably doesn’t feel like a big deal from your side, and I get that. It does to me, so please {rule}. I’d be so grateful.",
 		],
 	},
 };

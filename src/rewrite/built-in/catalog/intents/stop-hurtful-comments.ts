@@ -4,84 +4,128 @@ import { createGapPattern } from "../lexicons/contexts";
 const REMARK = `(?:comment|remark|jok|dig|jab|crack|mock|teas|critici[sz]|insult|mak\\w+ fun|made fun)\\w*${createGapPattern(3)}`;
 
 export const STOP_HURTFUL_COMMENTS: CatalogEntry = {
-	slots: { behavior: "talking to me that way", remarks: "those comments" },
+	slots: {
+		behavior: "talking to me like that",
+		remarks: "those comments",
+		empathy: "you might not mean it badly",
+	},
 	excludedContexts: ["(?:i|im)(?: \\w+)?(?: to)? CUE(?! at\\b)", "(?:want to|could|feel like) CUE"],
 	situations: [
 		{
 			cues: [
-				`${REMARK} my (weight|body|appearance|looks|accent|age|height|hair|skin|clothes|cooking|parenting|job|voice)(?!,? (?:and |or )?my)`,
+				`${REMARK} my (weight|body|appearance|looks|accent|age|height|hair|skin|clothes|cooking|parenting|job|voice|house|home|teeth|nose|laugh|acne|driving|outfits?)(?!,? (?:and |or )?my)`,
 			],
 			slots: {
-				behavior: "making remarks about my {capture}",
+				behavior: "making comments about my {capture}",
 				remarks: "the comments about my {capture}",
 			},
 		},
 		{
-			cues: ["call(?:s|ed|ing)? me (?:fat|chubby|skinny)|(?:gained|put on|lose) (?:some )?weight"],
+			cues: [
+				"call(?:s|ed|ing)? me (?:fat|chubby|skinny)|(?:gained|put on|lose|lost) (?:some )?weight|(?:fat|weight|skinny) (?:jokes?|comments?)|(?:fat|body) sham\\w+",
+			],
 			slots: { behavior: "commenting on my body", remarks: "the comments about my body" },
 		},
 		{
+			cues: [
+				"(?:going to|should you|need to) (?:eat|be eating)(?: all)? that|(?:what|how much) i eat",
+			],
+			slots: { behavior: "commenting on what I eat", remarks: "the comments about what I eat" },
+		},
+		{
+			cues: ["(?:swore|swears?|swearing|curs\\w+) at me|cuss\\w+ me out"],
+			slots: {
+				behavior: "swearing at me",
+				remarks: "the swearing",
+				empathy: "things can get heated",
+			},
+		},
+		{
+			cues: ["(?:said|says|told me|tells me|telling me) i look(?:ed)?"],
+			slots: { behavior: "commenting on how I look", remarks: "the comments about how I look" },
+		},
+		{
 			cues: ["(?:yell|scream|shout)(?:s|ed|ing)?|rais\\w+ (?:her|his|their|your) voice"],
-			slots: { behavior: "raising your voice at me", remarks: "the shouting" },
+			slots: {
+				behavior: "yelling at me",
+				remarks: "the yelling",
+				empathy: "things can get heated",
+			},
 		},
 		{
 			cues: [
 				"call(?:s|ed|ing)? me (?:names|stupid|an idiot|useless|worthless|pathetic|dumb|a loser|a bitch)|name calling",
 			],
-			slots: { behavior: "calling me names", remarks: "the name-calling" },
+			slots: {
+				behavior: "calling me names",
+				remarks: "the name-calling",
+				empathy: "things slip out in the moment",
+			},
 		},
 		{
 			cues: [
 				"jok(?:e|es|ing)|teas(?:es|ed|ing)|mock(?:s|ed|ing)|(?:makes?|making|made) fun|banter|roast(?:s|ing)|punchline",
 			],
 			isFallback: true,
-			slots: { behavior: "making those jokes", remarks: "the jokes" },
+			slots: {
+				behavior: "making those jokes",
+				remarks: "the jokes",
+				empathy: "you’re probably just trying to be funny",
+			},
 		},
 		{
 			cues: ["critici[sz]\\w+|put(?:s|ting)? me down|belittl\\w+|nitpick\\w*"],
 			isFallback: true,
-			slots: { behavior: "putting me down", remarks: "the put-downs" },
+			slots: {
+				behavior: "putting me down",
+				remarks: "the put-downs",
+				empathy: "you might think you’re helping",
+			},
 		},
 	],
 	templates: {
 		cold: [
 			"Please stop {behavior}.",
 			"I need {remarks} to stop.",
-			"Stop {behavior}. I won’t accept it.",
+			"Stop {behavior}. It’s not okay.",
 			"I’m not okay with {remarks}. Please stop.",
-			"I’m asking you to stop {behavior}.",
+			"That’s enough. Stop {behavior}.",
 			"I won’t put up with {remarks} anymore.",
-			"I expect to be spoken to with respect. Stop {behavior}.",
+			"You need to stop {behavior}.",
 		],
 		neutral: [
-			"Whatever the intention, I’m not okay with {remarks}. I need that to stop. Thanks for taking it seriously.",
-			"You may not see it the way I do. Even so, I’m asking you to stop {behavior}.",
-			"I’d rather say this directly than let it slide. I need {remarks} to stop, so that we can talk respectfully.",
-			"I’m happy to talk when it’s respectful. Please stop {behavior}. It would make a real difference.",
+			"However you mean it, I’m not okay with {remarks}. I need that to stop.",
+			"It might not seem like much to you, but it gets to me. Please stop {behavior}.",
+			"I don’t want to keep letting this slide. I need {remarks} to stop, starting now.",
+			"I’m happy to talk, but not like that. Please stop {behavior}, and we’ll be fine.",
 			{
 				personal:
-					"You might not realize how it comes across. I find {remarks} hurtful, and I’d like that to end here.",
-				work: "You might not realize how it comes across. I find {remarks} inappropriate, and I’d like that to end here.",
+					"You might not realize how it comes across. I find {remarks} hurtful, so please stop.",
+				work: "You might not realize how it comes across. I find {remarks} out of line, so please stop.",
 			},
-			"I don’t want an argument about this. I just need you to stop {behavior}. Thank you.",
-			"We won’t always see things the same way, and that’s fine. I do need {remarks} to stop.",
+			"I don’t want to argue about this. I just need you to stop {behavior}.",
+			"We won’t always see things the same way, and that’s fine. I still need {remarks} to stop.",
 		],
 		warm: [
 			{
 				personal:
-					"I’d like to think you don’t mean to hurt me. It does hurt, though, and I need {remarks} to stop. I’m telling you because I want things to be good between us.",
-				work: "I’d like to think you don’t mean to upset me. It does bother me, though, and I need {remarks} to stop. I’m telling you because I want things to be good between us.",
+					"I know {empathy}. It does hurt, though, and I need {remarks} to stop. I want to feel good around you.",
+				work: "I know {empathy}. It does bother me, though, and I need {remarks} to stop. I want to feel good around you.",
 			},
 			{
 				personal:
-					"You may not realize how much it stays with me afterwards. Please stop {behavior}. What you say matters to me, which is why it stings.",
-				work: "You may not realize how much it stays with me afterwards. Please stop {behavior}. I want us to work well together, and this would help a lot.",
+					"I don’t think you realize how long it stays with me. Please stop {behavior}. I care what you think, which is why it stings.",
+				work: "I don’t think you realize how long it stays with me. Please stop {behavior}. I want us to work well together.",
 			},
-			"I know this might be uncomfortable to hear, and it’s not easy to say. I need {remarks} to stop. I’d really like to feel at ease around you.",
-			"We all say things without thinking sometimes. This is getting to me, so I’m asking you to stop {behavior}. Thank you for hearing me out.",
-			"I understand it may not seem like much from your side. For me it is, and I need {remarks} to stop. I’d much rather tell you than start keeping my distance.",
-			"I’m not saying this to make you feel bad. I need you to stop {behavior}, because it wears me down. I think we can do better than this, and I’d like us to.",
-			"I know you may see it differently, and I’m not looking for a fight. I’m asking for {remarks} to stop. Getting along with you matters to me.",
+			"I know {empathy}, and I don’t want to hold it against you. I need {remarks} to stop so I can relax around you.",
+			"We all say things without thinking, me included. This is really getting to me, so please stop {behavior}. I know you can be kinder than that.",
+			{
+				personal:
+					"I know {empathy}, but it lands hard on me. I need {remarks} to stop. I’d much rather enjoy your company.",
+				work: "I know {empathy}, but it lands hard on me. I need {remarks} to stop. I’d much rather enjoy working with you.",
+			},
+			"I don’t think you want to make me feel small, but that’s how it feels. Please stop {behavior}. We’re better than this.",
+			"I know {empathy}, and I’m not looking for a fight. I just need {remarks} to stop. Getting along with you matters to me.",
 		],
 	},
 };

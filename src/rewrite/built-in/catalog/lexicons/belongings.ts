@@ -1,7 +1,7 @@
 const BELONGINGS = [
 	"car seat|car keys|car|truck|van|bike|bicycle|scooter|motorbike|motorcycle|trailer|camper|boat",
 	"(?:laptop |phone )?charger|laptop|macbook|ipad|tablet|kindle|camera|lens|tripod|drone|monitor",
-	"headphones|earbuds|airpods|speakers?|projector|xbox|playstation|ps4|ps5|controller|console",
+	"headphones|earbuds|airpods|speakers?|projector|xbox|playstation|ps4|ps5|switch|controller|console",
 	"drill|ladder|tools|toolbox|chainsaw|lawn ?mower|mower|pressure washer|leaf blower|generator",
 	"dress|jacket|coat|hoodie|sweater|jumper|shirt|jeans|suit|shoes|boots|heels|scarf|clothes",
 	"handbag|backpack|bag|suitcase|luggage|necklace|earrings|bracelet|jewell?e?ry|sunglasses",
@@ -11,4 +11,4 @@ const BELONGINGS = [
 ].join("|");
 
 /** Captures a thing that people lend, unless it modifies another noun, as in "car payment". */
-export const BELONGING = `(?:(?:brand new|new|good|best|old|favou?rite|expensive|nice) )?(${BELONGINGS})(?! (?:payment|insurance|loan|repair|money|fund|bill|password)s?)`;
+export const BELONGING = `(?:(?:brand new|new|good|best|old|favou?rite|expensive|nice|black|white|red|blue|green|leather) )?(${BELONGINGS})(?! (?:payment|insurance|loan|repair|money|fund|bill|password)s?)`;

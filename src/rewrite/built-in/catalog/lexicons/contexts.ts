@@ -32,6 +32,15 @@ export const PAST_CONTEXTS: Patterns = [
 	`last (?:year|month|time),?${createGapPattern(7)} CUE`,
 ];
 
+/** The cue is in the past, the user's own activity, or the other person's reason for asking. */
+export const NON_REQUEST_CONTEXTS: Patterns = [
+	...PAST_CONTEXTS,
+	"(?<!(?:thinks?|decided|says|assum\\w+|apparently|like|am|should|do|can|could) )(?:i|im|i am|ive)(?: (?:need|have to|was|been|did|do|already|busy|just))?(?: the)? CUE",
+	"(?:from|gave me|got me|lost it all|never|has an?|hire an?|(?:he|she|they) (?:could|can|should)) CUE",
+	"CUE (?:my own|myself)",
+	"(?:so|while|because) (?:she|he|they|you|shes|hes|theyre|youre)(?: \\w+){0,3} CUE",
+];
+
 /** The cue is a habit or something that the user wants changed. */
 export const COMPLAINT_CONTEXTS: Patterns = [
 	`(?:keeps?|always|constantly|stop|quit|please|needs?|wants?|never|sick of|tired of|every \\w+|has|hes|shes|youre|youve)${createGapPattern(5)} CUE`,
@@ -45,6 +54,7 @@ export const NEGATED_CONTEXTS: Patterns = [
 	"(?:im|i am|id be) (?:fine|ok|okay|happy|glad) (?:with|to)(?: \\w+){0,3} CUE",
 	"(?:its not|it is not|it isnt|this isnt|not about)(?: even| about| the| a| an){0,3} CUE",
 	"CUE (?:is|are|would be) (?:fine|ok|okay|one thing|not the (?:problem|issue))",
+	"(?:id|would) rather(?: (?!than|not)\\w+){0,3} CUE",
 	"CUE (?:isnt|arent) the (?:problem|issue)",
 	"(?:not|isnt|didnt|never) (?:even )?(?:asking|ask|asked) (?:me to|for)(?: \\w+)? CUE",
 ];

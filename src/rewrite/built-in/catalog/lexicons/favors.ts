@@ -1,47 +1,77 @@
-import type { Situation } from "../catalog-entry";
+import type { Patterns, Situation } from "../catalog-entry";
 import { LENDING_SITUATIONS } from "./lending";
 
 const THEIR = "(?:her|his|their|your|the)(?: \\w+)?";
 const THEM = "(?:her|him|them|you|person)";
-const LOOK_AFTER = "(?:watch(?:ing)?|look(?:ing)? after|mind(?:ing)?|tak(?:e|ing) care of)";
+const LOOK_AFTER =
+	"(?:watch(?:ing)?|look(?:ing)? after|mind(?:ing)?|tak(?:e|ing)(?: care of)?|keep)";
 const CHILDREN = "(?:kids?|child|children|baby|toddler|son|daughter|twins|boys|girls|grandkids)";
+const CHILDCARE_SLOTS = { empathy: "childcare is hard to juggle", wish: "you find someone great" };
+const PET_SLOTS = {
+	empathy: "it’s hard to find someone you trust",
+	wish: "you find a good sitter",
+};
+const CHORE_SLOTS = { empathy: "it’s a big job", wish: "it goes quickly" };
 const RIDE_SLOTS = {
 	empathy: "getting around can be a hassle",
 	wish: "you find another way there",
 };
 
+export const MOVE_CUES: Patterns = [
+	`help(?:ing)?(?: ${THEM}| my \\w+)?(?: to)? mov(?:e|ing)(?: house)?(?! (?:an?|the|her|his|their|your|some|past|forward|on(?! \\w+day))\\b)`,
+	`help(?:ing)? with ${THEIR} move|moving day|(?:hire|free) movers?`,
+];
+
 export const FAVORS: readonly Situation[] = [
 	...LENDING_SITUATIONS,
 	{
 		cues: [
-			`help(?:ing)?(?: ${THEM})?(?: to)? mov(?:e|ing)(?: house)?(?! (?:an?|the|her|his|their|your|some|past|forward|on(?! \\w+day))\\b)`,
-			`help(?:ing)? with ${THEIR} move`,
+			...MOVE_CUES,
+			"(?:hes|shes|theyre|youre|is|are) moving(?= again| house| on \\w+day| this| next| tomorrow| and|[.,])",
 		],
 		slots: { action: "help with the move", empathy: "moving is a lot", wish: "it goes smoothly" },
 	},
 	{
-		cues: [`(?:${LOOK_AFTER}|baby ?sit|feed) ${THEIR} (dogs?|cats?|puppy|kitten|pets?|rabbit)`],
-		slots: { action: "look after your {capture}", empathy: "good pet care is hard to find" },
+		cues: [
+			`(?:${LOOK_AFTER}|baby ?sit|feed) ${THEIR} (dogs?|cats?|puppy|kitten|pets?|rabbit)(?! to\\b| out| for a walk)`,
+		],
+		slots: { ...PET_SLOTS, action: "look after your {capture}" },
 	},
 	{
 		cues: ["(dog|cat|pet|house) ?sit(?:ting|ter)?"],
-		slots: { action: "{capture}-sit", empathy: "it’s hard to find someone you trust" },
+		slots: { ...PET_SLOTS, action: "{capture}-sit" },
 	},
 	{ cues: [`walk(?:ing)? ${THEIR} (dogs?)`], slots: { action: "walk your {capture}" } },
 	{
 		cues: [
 			`baby ?sit(?:ting|ter)?(?: ${THEIR} ${CHILDREN})?|(?:free|unpaid) (?:childcare|nanny|daycare)`,
-			`${LOOK_AFTER} ${THEIR} ${CHILDREN}`,
+			`${LOOK_AFTER} ${THEIR} (?:kid|child|baby|toddler|son|daughter)(?! to\\b| out)`,
 		],
-		slots: { action: "babysit", empathy: "childcare is hard to juggle" },
+		slots: { ...CHILDCARE_SLOTS, action: "babysit" },
+	},
+	{
+		cues: [
+			`${LOOK_AFTER} ${THEIR} ${CHILDREN}(?! to\\b| out)|have ${THEIR} ${CHILDREN}(?= overnight)|(?<=you )watch my kids|dump\\w* ${THEIR} kids on me`,
+		],
+		slots: { ...CHILDCARE_SLOTS, action: "watch the kids" },
+	},
+	{
+		cues: [`pick(?:ing)? up (?:${THEIR}|(?<=you pick up )my) (kids|son|daughter)(?: from school)?`],
+		slots: { ...CHILDCARE_SLOTS, action: "pick up your {capture}" },
 	},
 	{
 		cues: [`school (?:run|pick ?up|drop off)s?|${CHILDREN}(?: up)? (?:to|from) school`],
 		slots: { action: "do the school run", empathy: "school days are a juggle" },
 	},
 	{
-		cues: [`(?:ride|lift|${THEM}(?: up| off)?) (?:to|from|at) the airport|airport (?:run|ride)s?`],
-		slots: { action: "do the airport run", empathy: "travel days are stressful" },
+		cues: [
+			`(?:ride|lift|${THEM}(?: up| off)?) (?:to|from|at) the airport|airport (?:runs?|rides?|pick ?up|drop off)|^(?:the )?airport`,
+		],
+		slots: {
+			action: "do the airport run",
+			empathy: "travel days are stressful",
+			wish: "the trip goes well",
+		},
 	},
 	{
 		cues: ["(?:a|another)(?: free)? (ride|lift)"],
@@ -51,22 +81,38 @@ export const FAVORS: readonly Situation[] = [
 	{
 		cues: [
 			`driv(?:e|ing) ${THEM}(?= (?:to|home|around|everywhere|back|there|on|tomorrow)\\b)`,
-			`${THEIR} (?:taxi|chauffeur|uber|driver)`,
+			`(?:her|his|their|your|not a)(?: \\w+)? (?:taxi|chauffeur|uber|driver)`,
 		],
 		slots: { empathy: RIDE_SLOTS.empathy, action: "drive you" },
 	},
 	{
 		cues: [`(?:fix(?:ing)?|repair|look at) ${THEIR} (car|computer|laptop|phone|printer|bike|sink)`],
-		slots: { action: "fix your {capture}", empathy: "it’s a pain when things stop working" },
+		slots: {
+			action: "fix your {capture}",
+			empathy: "it’s a pain when things stop working",
+			wish: "it’s an easy fix",
+		},
+	},
+	{
+		cues: ["(?:tech|it) support"],
+		isFallback: true,
+		slots: { action: "be your tech support", empathy: "tech trouble is maddening" },
 	},
 	{
 		cues: [
 			`(?:do|doing|write|writing|edit|proofread|build|design|with) (?:${THEIR}|${THEM} an?) (taxes|tax return|homework|essay|thesis|assignment|resume|cover letter|application|paperwork|website|logo)`,
 		],
-		slots: { action: "help with your {capture}" },
+		slots: {
+			action: "help with your {capture}",
+			empathy: "you want to get it right",
+			wish: "it turns out well",
+		},
 	},
 	{
-		cues: [`(?:photograph(?:ing)?|shoot(?:ing)?) ${THEIR} (wedding|party|event)`],
+		cues: [
+			`(?:photograph(?:ing)?|shoot(?:ing)?) ${THEIR} (wedding|party|event)`,
+			"free (wedding) photo\\w+",
+		],
 		slots: { action: "photograph the {capture}", empathy: "there’s a lot to organize" },
 	},
 	{
@@ -79,16 +125,18 @@ export const FAVORS: readonly Situation[] = [
 	},
 	{
 		cues: [`paint(?:ing)? ${THEIR} (?:house|flat|apartment|kitchen|\\w*room|fence)`],
-		slots: { action: "help with the painting" },
+		slots: { ...CHORE_SLOTS, action: "help with the painting" },
 	},
 	{
 		cues: [`clean(?:ing)?(?: out)? ${THEIR} (?:house|flat|apartment|garage|place)`],
-		slots: { action: "help with the cleaning" },
+		slots: { ...CHORE_SLOTS, action: "help with the cleaning" },
 	},
 	{ cues: [`mow(?:ing)? ${THEIR} (?:lawn|grass|yard)`], slots: { action: "mow your lawn" } },
 	{
-		cues: [`(?:assembl\\w+|build|put together) ${THEIR} (furniture|wardrobe|bed|shelves)`],
-		slots: { action: "put your {capture} together" },
+		cues: [
+			`(?:assembl\\w+|build|put together) (?:${THEIR}|an?(?: ikea)?) (furniture|wardrobe|bed|shelves|desk|crib)`,
+		],
+		slots: { ...CHORE_SLOTS, action: "put your {capture} together" },
 	},
 	{
 		cues: [`(?:run|running|do|doing)(?: ${THEIR})? errands`],
@@ -108,6 +156,10 @@ export const FAVORS: readonly Situation[] = [
 		slots: { action: "store your things" },
 	},
 	{ cues: ["a (reference|recommendation|referral)"], slots: { action: "give you a {capture}" } },
+	{
+		cues: ["(?<=me to )drive (?!her|him|them|you|person)\\w+ to"],
+		slots: { action: "do the driving", empathy: RIDE_SLOTS.empathy },
+	},
 	{
 		cues: ["for free|free (?:work|labou?r)|for exposure"],
 		isFallback: true,

@@ -2,14 +2,16 @@ import type { Situation } from "../catalog-entry";
 import { BELONGING } from "./belongings";
 
 const LENDING_SLOTS = {
-	empathy: "it would make things easier for you",
+	empathy: "it’d be a big help",
 	wish: "you find something that works",
 };
 
 /** A request to borrow a thing can be ranked as a loan or as a favor. */
 export const LENDING_SITUATIONS: readonly Situation[] = [
 	{
-		cues: [`(?:borrow(?:ing)?|use|(?:lend|loan)(?:ing)?(?: \\w+)?) (?:my|our) ${BELONGING}`],
+		cues: [
+			`(?:borrow(?:ing)?|use|take|wants?|needs?|(?:lend|loan)(?:ing)?(?: \\w+)?) (?:my|our) ${BELONGING}`,
+		],
 		slots: { ...LENDING_SLOTS, action: "lend you my {capture}" },
 	},
 	{

@@ -1,66 +1,135 @@
 import type { Patterns, Situation } from "../catalog-entry";
 
-function createTopic(topic: string, ...cues: Patterns): Situation {
-	return { cues, slots: { topic, subject: `the subject of ${topic}` } };
+const HAPPINESS_EMPATHY = "you want to see me happy";
+const HEALTH_EMPATHY = "you want me to be okay";
+const SUCCESS_EMPATHY = "you want me to do well";
+const CONVICTION_EMPATHY = "you feel strongly about it";
+
+function createTopic(topic: string, empathy: string, ...cues: Patterns): Situation {
+	return { cues, slots: { topic, empathy } };
 }
 
 /** Each topic is a noun phrase that can follow "talk about" and "advice on". */
 export const TOPICS: readonly Situation[] = [
 	createTopic(
 		"having kids",
+		"family means a lot to you",
 		"(?<!(?:dont|doesnt|even|\\bi|\\bwe|they|shes|hes|is) )(?:have|having|want|wanting) (?:a baby|babies|kids|children)",
 		"(?:i|we) dont want (?:kids|children)|start(?:ing)? a family",
 		"(?:wants?|for|about|getting|give \\w+|giving \\w+) grand(?:kids|children|babies)",
-		"get(?:ting)? pregnant|biological clock|child ?free",
+		"get(?:ting)? pregnant|if (?:im|i am) pregnant|biological clock|child ?free",
 	),
 	createTopic(
 		"my love life",
+		HAPPINESS_EMPATHY,
 		"my (?:love|dating) life|(?:still|being|im|i am) single|who i date",
 		"(?:seeing|dating) (?:anyone|someone)|(?:have|find|get) a (?:boyfriend|girlfriend|husband|wife|man)",
 	),
-	createTopic("getting married", "(?:get|getting) (?:married|engaged)"),
-	createTopic("the wedding", "(?:my|our) (?:own )?wedding"),
+	createTopic(
+		"getting married",
+		HAPPINESS_EMPATHY,
+		"(?:get|getting|should be|not) (?:married|engaged)|(?:going to|will he) propose|settle down",
+	),
+	createTopic("the wedding", "you want the day to be special", "(?:my|our) (?:own )?wedding"),
 	createTopic(
 		"the {capture}",
+		"it’s on your mind",
 		"(?:my|our|the) (divorce|pregnancy|miscarriage|inheritance|lawsuit)",
 	),
-	createTopic("the breakup", "(?:my|our|the) break ?up|we (?:broke|split) up"),
-	createTopic("my ex", "(?<=(?:about|up|mentions|mentioning|with) )my ex"),
+	createTopic("the breakup", HEALTH_EMPATHY, "(?:my|our|the) break ?up|we (?:broke|split) up"),
+	createTopic("my ex", HEALTH_EMPATHY, "(?<=(?:about|on|up|mentions|mentioning|with) )my ex"),
 	createTopic(
 		"my {capture}",
+		"you probably mean well",
 		"my (marriage|relationship|sexuality|(?<=(?:about|on|with) my )body|hair|tattoos?|grades|age)",
 	),
-	createTopic("my weight", "my weight|(?:lose|losing|lost|gained|gaining|put on) (?:some )?weight"),
+	createTopic(
+		"my weight",
+		HEALTH_EMPATHY,
+		"my weight|(?:lose|losing|lost|gained|gaining|put on) (?:some )?weight",
+	),
 	createTopic(
 		"what I eat",
-		"my (?:diet|eating)|(?:what|how) (?:i|to) eat|(?:being|going|im) veg(?:an|etarian)",
+		HEALTH_EMPATHY,
+		"my (?:diet|eating)|(?:what|how) (?:i|to) eat|(?:being|going|im) veg(?:an|etarian)|keto|carbs|calories|fasting",
 	),
 	createTopic(
 		"my health",
+		HEALTH_EMPATHY,
 		"my (?:mental )?(?:health|diagnosis|illness|meds|medication|treatment|surgery|medical \\w+)",
 		"my (?:anxiety|depression|adhd|migraines|diabetes|cancer|chronic \\w+)",
 	),
 	createTopic(
 		"parenting",
+		"you want the best for my family",
 		"parenting|how (?:i|we|to) (?:parent|raise)|rais(?:e|ing) (?:my|our) (?:own )?(?:kids?|child\\w*|sons?|daughters?)|sleep train\\w*",
-		"breast ?feed\\w*|screen time|potty train\\w*|(?:feed|discipline) (?:my|our|the) (?:own )?(?:baby|kids?|son|daughter)",
+		"breast ?feed\\w*|screen time|(?:hold|holding|spoil|spoiling) (?:the|my) (?:baby|kids)|potty train\\w*|(?:feed|discipline) (?:my|our|the) (?:own )?(?:baby|kids?|son|daughter)",
 	),
 	createTopic(
 		"what I earn",
+		"it’s natural to be curious",
 		"my (?:salary|income|pay)|(?:how much|what)(?: money)? i (?:make|earn|get paid)",
 	),
-	createTopic("my finances", "my (?:own )?(?:finances|money|debts?|savings|spending)"),
-	createTopic("my job search", "(?:my|the) job (?:search|hunt)|(?:found|find) a job"),
+	createTopic(
+		"money",
+		SUCCESS_EMPATHY,
+		"my (?:own )?(?:finances|money|debts?|savings|spending)|how much (?:i|we) (?:paid|pay|spent|spend)",
+	),
+	createTopic(
+		"my job search",
+		SUCCESS_EMPATHY,
+		"(?:my|the) job (?:search|hunt)|job (?:listings|ads|postings)|(?:found|find) a job",
+	),
 	createTopic(
 		"my career",
+		SUCCESS_EMPATHY,
 		"my career|a (?:real|proper|better) job|(?:quit|quitting|leaving) my job|chang(?:e|ing) careers?",
 	),
-	createTopic("my studies", "my (?:major|degree|studies|thesis|phd)"),
-	createTopic("where I live", "where (?:i|we) live|mov(?:e|ing) (?:back home|abroad|closer|away)"),
-	createTopic("politics", "politics|political|the election|who i voted? for|trump|biden|brexit"),
+	createTopic(
+		"school",
+		SUCCESS_EMPATHY,
+		"my (?:major|degree|studies|thesis|phd)|back to (?:school|college)|(?:grad|law|med) school",
+	),
+	createTopic(
+		"where I live",
+		HAPPINESS_EMPATHY,
+		"where (?:i|we) live|(?:im|were) moving to|mov(?:e|ing) (?:back home|abroad|closer|away)",
+	),
+	createTopic(
+		"my relationship",
+		HAPPINESS_EMPATHY,
+		"(?:dump|leave|break up with|divorce) my (?:boyfriend|girlfriend|partner|husband|wife)",
+	),
+	createTopic(
+		"the {capture}",
+		"it’s a big decision",
+		"(?:sell|selling|keep|keeping|renovate) (?:the|my|our) (house|apartment|flat|car|business)",
+	),
+	createTopic(
+		"buying a home",
+		SUCCESS_EMPATHY,
+		"(?:buy|buying) a (?:house|home|place|flat)|(?:still|stop) renting",
+	),
+	createTopic(
+		"the baby’s name",
+		"you’re excited about the baby",
+		"babys? names?|name (?:the|our|my) baby",
+	),
+	createTopic(
+		"my driving",
+		"you want us to be safe",
+		"my driving|how (?:i|to) drive|back ?seat driv\\w+",
+	),
+	createTopic(
+		"politics",
+		CONVICTION_EMPATHY,
+		"politics|political|the election|who i voted? for|trump|biden|brexit",
+	),
 	createTopic(
 		"religion",
+		CONVICTION_EMPATHY,
 		"religion|my (?:faith|beliefs)|(?:go|going|back) to church|left the church",
 	),
-	createTopic("vaccines", "vaccines?|vaccinations?"),
+	createTopic("those theories", CONVICTION_EMPATHY, "conspirac(?:y|ies)"),
+	createTopic("vaccines", CONVICTION_EMPATHY, "vaccines?|vaccinations?"),
 ];
