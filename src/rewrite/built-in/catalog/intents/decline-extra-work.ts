@@ -41,10 +41,10 @@ export const DECLINE_EXTRA_WORK: CatalogEntry = {
 			isFallback: true,
 			slots: { ...COVER_SLOTS, action: "fill in" },
 		},
-		{ cues: ["overtime|(?:extra|more) hours"], slots: { action: "work extra hours" } },
+		{ cues: ["(?<!my )overtime|(?:extra|more) hours"], slots: { action: "work extra hours" } },
 		{
 			cues: [
-				"(?:another|an extra|a new|one more|a second|a third|a fourth) (project|client|account|class|case)",
+				"(?<!deadline for )(?:another|an extra|a new|one more|a second|a third|a fourth) (project|client|account|class|case)",
 			],
 			slots: { action: "take on another {capture}" },
 		},

@@ -26,13 +26,13 @@ export const DECLINE_HOSTING: CatalogEntry = {
 		{
 			cues: [
 				"been (?:\\w+ (?:days|weeks?|months?) )?(?:here|staying|living (?:here|with|in my|on my)|crashing|sleeping (?:on|in)|(?:on|in|at) (?:my|our))",
-				"(?:week|month|day) (?:\\d+|two|three|four|five|six) of|overstay\\w*|outstay\\w*|(?:wont|will not|hasnt|havent|not|never) (?:leave|left|leaving)|still (?:here|(?:on|in) (?:my|our))",
+				"(?:week|month|day) (?:\\d+|two|three|four|five|six) of|(?:its|now) been (?:here )?\\w+ (?:weeks|months)(?! since)|overstay\\w*|outstay\\w*|(?:wont|will not|hasnt|havent|not|never) (?:leave|left|leaving)|still (?:here|(?:on|in) (?:my|our))",
 				"(?:needs?|has|have|time|them|him|her|you) to (?:leave|move out|go home|get out)|get (?:out of|off) my|turned into \\w+ (?:weeks|months)",
 				"(?:want|need) (?:him|her|them|you|person) (?:out|gone)|my (?:house|home|couch|sofa|space|apartment|flat) back",
 			],
 			// These describe an earlier stay or a new request.
 			exclusions: [
-				"last (?:time|year|visit|summer)|(?:wants?|asking|asked) to (?:come|move in|crash|stay (?!longer|another))",
+				"last (?:time|year|visit|summer)|(?:wants?|asking|asked) to (?:come|move in|crash|stay (?!longer|another|a couple|a few))",
 			],
 			templates: END_OF_STAY_TEMPLATES,
 		},

@@ -19,7 +19,7 @@ export const DECLINE_ROMANTIC_INTEREST: CatalogEntry = {
 			slots: { refusal: "I don’t want to go out with you" },
 		},
 		{
-			cues: ["flirt(?:s|ing|y)|hit(?:s|ting) on me"],
+			cues: ["(?<!wasnt |not )flirt(?:s|ing|y)|hit(?:s|ting) on me"],
 			isFallback: true,
 			slots: { refusal: "I don’t want you flirting with me" },
 		},

@@ -3,8 +3,7 @@ import { LATE_NIGHT } from "../lexicons/times";
 
 const CALL =
 	"(?:call(?:s|ed|ing)?(?! it\\b| my (?!phone)| me (?:a |an )?(?:rude|selfish|bad|names))|rings?|ringing|rang|phones|phoning|facetim\\w+|voicemails?)";
-const MESSAGE =
-	"(?:text(?:s|ed|ing)?|messag(?:e|es|ed|ing)|msgs?|dms?|whatsapps?|ping(?:s|ed|ing)?)";
+const MESSAGE = "(?:text(?:s|ed|ing)|messag(?:es|ed|ing)|msgs|dms|whatsapps|ping(?:s|ed|ing)?)";
 
 export const LIMIT_MESSAGE_FREQUENCY: CatalogEntry = {
 	slots: {
@@ -37,6 +36,7 @@ export const LIMIT_MESSAGE_FREQUENCY: CatalogEntry = {
 		},
 		{
 			cues: ["email(?:s|ed|ing)?"],
+			exclusions: [CALL],
 			slots: {
 				request: "ease up on the emails",
 				contact: "this many emails",

@@ -23,7 +23,7 @@ export const REQUEST_RELIABLE_SCHEDULING: CatalogEntry = {
 		},
 		{
 			cues: [
-				"cancel\\w*|bail(?:s|ed|ing)?|flak(?:e|es|ed|ing|y)|stood me up|no show\\w*|resched\\w+|mov(?:ed|es|ing) our|(?:never|didnt) (?:show|turn)\\w*",
+				"cancel\\w*|bail(?:s|ed|ing)?|flak(?:e|es|ed|ing|y)|stood me up|wasnt coming|no show\\w*|resched\\w+|mov(?:ed|es|ing) our|(?:never|didnt) (?:show|turn)\\w*",
 			],
 			exclusions: ["(?:i|to|me) cancel\\w*"],
 			slots: {

@@ -64,7 +64,7 @@ export const REQUEST_REPAYMENT: CatalogEntry = {
 			cues: ["(?:borrowed|still has|return\\w*) my \\w+|my(?: \\w+){1,2} back"],
 			exclusions: MONEY_CUES,
 			isFallback: true,
-			slots: { action: "return what you borrowed", outcome: "my stuff back" },
+			slots: { action: "give me my stuff back", outcome: "my stuff back" },
 		},
 		{
 			cues: LOAN_CUES,

@@ -13,7 +13,7 @@ export const STOP_HURTFUL_COMMENTS: CatalogEntry = {
 	situations: [
 		{
 			cues: [
-				`${REMARK} my (weight|body|appearance|looks|accent|age|height|hair|skin|clothes|cooking|parenting|job|voice|house|home|teeth|nose|laugh|acne|driving|outfits?)(?!,? (?:and |or )?my)`,
+				`${REMARK}(?<! and) my (weight|body|appearance|looks|accent|age|height|hair|skin|clothes|cooking|parenting|job|voice|house|home|teeth|nose|laugh|acne|driving|outfits?)(?!,? (?:and |or )?my)`,
 			],
 			slots: {
 				behavior: "making comments about my {capture}",

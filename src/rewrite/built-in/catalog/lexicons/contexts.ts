@@ -35,9 +35,9 @@ export const PAST_CONTEXTS: Patterns = [
 /** The cue is in the past, the user's own activity, or the other person's reason for asking. */
 export const NON_REQUEST_CONTEXTS: Patterns = [
 	...PAST_CONTEXTS,
-	"(?<!(?:thinks?|decided|says|assum\\w+|apparently|like|am|should|do|can|could) )(?:i|im|i am|ive)(?: (?:need|have to|was|been|did|do|already|busy|just))?(?: the)? CUE",
+	"(?<!(?:thinks?|decided|says|assum\\w+|apparently|like|am|should|do|can|could) )(?:i|im|i am|ive|ill(?! be))(?: (?:need|have to|was|been|did|do|already|still|busy|just))?(?: the)? CUE",
 	"(?:from|gave me|got me|lost it all|never|has an?|hire an?|(?:he|she|they) (?:could|can|should)) CUE",
-	"CUE (?:my own|myself)",
+	"CUE (?:my own|(?:to )?myself)",
 	"(?:so|while|because) (?:she|he|they|you|shes|hes|theyre|youre)(?: \\w+){0,3} CUE",
 ];
 

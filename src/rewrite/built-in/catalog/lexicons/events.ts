@@ -62,7 +62,9 @@ export const EVENTS: readonly Situation[] = [
 		{ empathy: "it’s a big day", wish: "it all goes beautifully" },
 	),
 	createEvent(
-		["(conference|retreat|offsite|away day|fundraiser|gala|recital|workshop|book launch|meeting)"],
+		[
+			"(conference|retreat|offsite|away day|fundraiser|gala|recital|workshop|book launch|meeting(?! up))",
+		],
 		{
 			empathy: "a lot of work has gone into it",
 			wish: "it goes well",
@@ -129,9 +131,9 @@ export const EVENT_LEXICON: Omit<CatalogEntry, "templates"> = {
 		"(?:yes|agreed|said|promised|(?:told|asked|invited) \\w+) (?:at|over)(?: \\w+)? CUE",
 		"(?:day|night|morning|week|weekend) of(?: \\w+){0,2} CUE",
 		"(?:went|came|was|were|been|didnt \\w+(?: me)?) (?:to|at|on|for)(?: \\w+){0,2} CUE",
-		"(?:make|making|cook|cooking|bring|buy|pay for)(?: \\w+)? CUE",
+		"(?:make|making|cook|cooking|bring|buy|free|pay for)(?: \\w+)? CUE",
 		"(?:then|afterwards)(?: \\w+){0,3} CUE|CUE (?:afterwards|after)",
-		"CUE (?:was|is \\w+ enough|days|dress|planning|gifts?|presents?|photos|shopping|venue|market|cake|shop|break)",
+		"CUE (?:was|is \\w+ enough|days|dress|planning|gifts?|presents?|photos|shopping|venue|market|cake|bus|do is|shop|break)",
 		"CUE (?:to (?:come|go|be|attend)|so (?:i|we) can)",
 	],
 };

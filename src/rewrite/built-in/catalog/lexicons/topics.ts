@@ -51,7 +51,7 @@ export const TOPICS: readonly Situation[] = [
 	createTopic(
 		"what I eat",
 		HEALTH_EMPATHY,
-		"my (?:diet|eating)|(?:what|how) (?:i|to) eat|(?:being|going|im) veg(?:an|etarian)|keto|carbs|calories|fasting",
+		"my (?:diet|eating)|(?:what|how) (?:i|to) eat|(?:being|going|im) veg(?:an|etarian)|keto|carbs|calories|intermittent fasting",
 	),
 	createTopic(
 		"my health",
@@ -103,7 +103,7 @@ export const TOPICS: readonly Situation[] = [
 	createTopic(
 		"the {capture}",
 		"it’s a big decision",
-		"(?:sell|selling|keep|keeping|renovate) (?:the|my|our) (house|apartment|flat|car|business)",
+		"(?:sell|selling|im keeping|renovate) (?:the|my|our) (house|apartment|flat|car|business)",
 	),
 	createTopic(
 		"buying a home",
