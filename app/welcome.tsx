@@ -48,5 +48,5 @@ export default function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
 	brand: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.small },
-	features: { flexGrow: 1.6, alignSelf: "center", gap: SPACING.card, width: "100%", maxWidth: 300 },
+	features: { flexGrow: 2.2, alignSelf: "center", gap: SPACING.card, width: "100%", maxWidth: 300 },
 });

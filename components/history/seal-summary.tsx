@@ -1,5 +1,6 @@
 import Orbit from "lucide-react-native/icons/orbit";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { SendButtons } from "@/components/replies/send-buttons";
 import { TIER_PRESENTATION } from "@/components/replies/tier-presentation";
 import { SealStateTag } from "@/components/seals/seal-state-tag";
@@ -17,7 +18,7 @@ export function SealSummary({ seal }: { seal: SealWithTier }): ReactNode {
 	const isFinal = isFinalSealState(seal.state);
 	const time = formatDateTime(new Date(isFinal ? seal.updatedAt : seal.recallAt), useCurrentTime());
 	return (
-		<Card>
+		<Card style={styles.card}>
 			<Row wraps>
 				<SealStateTag seal={seal} />
 				<Text variant="caption" color="textSecondary">
@@ -40,3 +41,5 @@ export function SealSummary({ seal }: { seal: SealWithTier }): ReactNode {
 		</Card>
 	);
 }
+
+const styles = StyleSheet.create({ card: { gap: 6, paddingTop: 14, paddingBottom: 10 } });

@@ -32,6 +32,7 @@ export function OfflineBanner({ onRewriteOnDevice }: { onRewriteOnDevice: () => 
 			title="Needs a connection to glaze"
 			description="Your words will wait here."
 			action={{ label: "Glaze on this phone", onPress: onRewriteOnDevice }}
+			isActionBelow
 		/>
 	);
 }

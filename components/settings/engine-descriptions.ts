@@ -16,5 +16,5 @@ export function describeServerEngine(server: EngineStatus["server"]): string {
 	const terms = server.isCustom
 		? "Its operator’s terms apply."
 		: "It isn’t stored or used for training.";
-	return `Sends your vent to ${server.host}, hiding emails, phone numbers and the name you label it with. ${terms}`;
+	return `Sends your vent to ${server.host}, hiding emails, phone numbers and the name in “Who is this about”. ${terms}`;
 }

@@ -18,6 +18,8 @@ export type BannerAction = { label: string; accessibleLabel?: string; onPress: (
 
 type Props = BannerContent & {
 	action?: BannerAction;
+	/** Gives a long action label its own line. */
+	isActionBelow?: boolean;
 	onDismiss?: () => void;
 	isTinted?: boolean;
 	/** False for a banner that is part of the page rather than the result of an event. */
@@ -29,6 +31,7 @@ export function Banner({
 	title,
 	description,
 	action,
+	isActionBelow,
 	onDismiss,
 	isTinted,
 	isAnnounced = true,
@@ -40,7 +43,7 @@ export function Banner({
 			style={[styles.banner, onDismiss && styles.dismissible]}
 		>
 			<Row wraps style={styles.content}>
-				<FlexItem minWidth={146} style={styles.summary}>
+				<FlexItem minWidth={isActionBelow ? 280 : 146} style={styles.summary}>
 					<Icon icon={icon} color={isTinted ? "neutral" : "text"} />
 					<View style={styles.message}>
 						<Text variant="secondary" weight="semibold">

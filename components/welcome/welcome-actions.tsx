@@ -24,13 +24,14 @@ export function WelcomeActions(): ReactNode {
 	return (
 		<>
 			{server && (
-				<Card background="background" style={styles.notice}>
+				<Card style={styles.notice}>
 					<Text variant="caption" color="textSecondary" isCentered>
-						Replies come from {server.host}. It gets your vent with emails, phone numbers and the
-						name you label it with hidden.
+						To write replies, Leeway sends your vent to {server.host}. Emails, phone numbers and the
+						name in “Who is this about” are hidden first.
 					</Text>
 					<Chip
 						icon={Smartphone}
+						background="surfaceRaised"
 						label="Keep everything on this phone"
 						onPress={() => completeWelcome(onDeviceEngineId)}
 					/>

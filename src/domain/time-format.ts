@@ -1,6 +1,7 @@
 import { secondsInDay, secondsInHour, secondsInMinute } from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
+const NO_BREAK_SPACE = "\u00A0";
 const MAX_CLOCK_FORMAT_SECONDS = 3 * secondsInDay;
 
 function padNumber(value: number): string {
@@ -60,5 +61,5 @@ export function formatRelativeDay(date: Date, now: Date): string {
 export function formatDateTime(date: Date, now: Date): string {
 	const day = formatRelativeDay(date, now);
 	const time = date.toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
-	return `${day.charAt(0).toUpperCase()}${day.slice(1)}, ${time}`;
+	return `${day.charAt(0).toUpperCase()}${day.slice(1)}, ${time.replace(/\s/g, NO_BREAK_SPACE)}`;
 }

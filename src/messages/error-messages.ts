@@ -2,7 +2,7 @@ import { ActionError, type ActionErrorKind } from "@/src/domain/action-error";
 
 export const ACTION_ERROR_MESSAGES: Record<ActionErrorKind, string> = {
 	empty: "Write something first.",
-	text_too_long: "That’s over 2,000 characters. Trim it a little to glaze.",
+	text_too_long: "That’s over 2,000 characters. Trim it to glaze.",
 	label_too_long: "Keep the name to 40 characters.",
 	recall_too_soon: "Pick a time at least 1 hour from now.",
 	recall_too_late: "Pick a time within the next 30 days.",

@@ -54,10 +54,10 @@ export async function recordAudio(
 		// If the microphone is busy, Android throws above, and iOS fails silently.
 		if (!recorder.isRecording) throw new Error("recorder.isRecording is false after record");
 		await waitUntilStopped(recorder, stopSignal);
-		return recorder.uri;
 	} finally {
 		// Also runs after a failed start, since Android cannot prepare a recorder that is still prepared.
 		if (recorder.getStatus().canRecord) await recorder.stop();
 		await setAudioModeAsync({ allowsRecording: false });
 	}
+	return recorder.uri;
 }
