@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useAction } from "@/hooks/use-action";
-import { addVentToHistory, editReply } from "@/src/actions/vents";
+import { editReply, saveVentKeepingDraft } from "@/src/actions/vents";
 import { getReplyText, type Reply } from "@/src/domain/vent";
 import { MOTION } from "@/theme/motion";
 import { MessageCard } from "./message-card";
 
 export function ReplyCards({ replies }: { replies: Reply[] }): ReactNode {
 	const edit = useAction(editReply, { allowsOverlap: true });
-	const addToHistory = useAction(addVentToHistory);
+	const save = useAction(saveVentKeepingDraft);
 
 	return replies.map((reply, index) => (
 		<Animated.View
@@ -17,9 +17,9 @@ export function ReplyCards({ replies }: { replies: Reply[] }): ReactNode {
 		>
 			<MessageCard
 				tier={reply.tier}
-				text={getReplyText(reply)}
+				storedText={getReplyText(reply)}
 				onEdit={(text) => edit.run({ replyId: reply.id, text })}
-				onUse={() => addToHistory.run(reply.ventId)}
+				onUse={() => save.run(reply.ventId)}
 			/>
 		</Animated.View>
 	));

@@ -8,6 +8,9 @@ import type { Services } from "@/src/services/services";
 
 export type ReminderStatus = "scheduled" | "permission_missing" | "failed";
 
+/** Receives the completed fraction of a long action, in [0, 1]. */
+export type ProgressListener = (fraction: number) => void;
+
 /** The first parameter of every action: the services, the open database and in-memory state. */
 export type ActionContext = Services & {
 	database: Database;
@@ -16,6 +19,8 @@ export type ActionContext = Services & {
 	draftStore: StoreApi<DraftContent>;
 	/** The outcome of the last reconcileReminders. */
 	reminderStatusStore: StoreApi<ReminderStatus>;
+	/** Incremented by deleteAllData, so that work which began earlier can discard its result. */
+	deletionCount: number;
 	/** Each queue runs one task at a time, so that an older result never overwrites a newer one. */
 	queues: Record<"draft" | "entitlement" | "reminders", LimitFunction>;
 };
@@ -32,6 +37,7 @@ export async function openActionContext(services: Services): Promise<ActionConte
 		appLock: createAppLock(services),
 		draftStore: createStore(() => getDraftContent(draft)),
 		reminderStatusStore: createStore<ReminderStatus>(() => "scheduled"),
+		deletionCount: 0,
 		queues: { draft: pLimit(1), entitlement: pLimit(1), reminders: pLimit(1) },
 	};
 }

@@ -17,6 +17,7 @@ async function deleteDataOutsideDatabase(services: Services): Promise<void> {
 }
 
 export function deleteAllData(context: ActionContext): Promise<void> {
+	context.deletionCount += 1;
 	// Queued, so that a reconcileReminders in progress cannot schedule after cancelAll.
 	return context.queues.reminders(async () => {
 		// Queued, so that a pending updateDraft cannot store the deleted text again.

@@ -1,11 +1,8 @@
 import { type ExportRow, selectExportPage } from "@/src/database/export-queries";
 import { countSavedVents } from "@/src/database/history-queries";
 import { EXPORT_FOOTER, formatExportHeader, VENT_SEPARATOR } from "@/src/domain/export-file";
-import { formatLocalDate } from "@/src/domain/plan";
-import type { ActionContext } from "./action-context";
-
-/** Receives the completed fraction, in [0, 1]. */
-export type ProgressListener = (fraction: number) => void;
+import { formatLocalDate } from "@/src/domain/time-format";
+import type { ActionContext, ProgressListener } from "./action-context";
 
 /** Shares one file with every saved vent, locked ones included. Returns the number of vents. */
 export async function exportData(

@@ -9,8 +9,7 @@ import {
 	type RecordCounts,
 } from "@/src/domain/export-file";
 import type { PickedFile } from "@/src/services/files";
-import type { ActionContext } from "./action-context";
-import type { ProgressListener } from "./export-data";
+import type { ActionContext, ProgressListener } from "./action-context";
 import { reconcileReminders } from "./reminders";
 
 const BATCH_SIZE = 250;

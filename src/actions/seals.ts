@@ -9,6 +9,7 @@ import {
 } from "@/src/database/seal-queries";
 import { markVentSaved, selectReply, selectVent } from "@/src/database/vent-queries";
 import { ActionError } from "@/src/domain/action-error";
+import { ignoreError } from "@/src/domain/ignore-error";
 import {
 	findRecallError,
 	getPresetRecallTime,
@@ -83,7 +84,7 @@ export async function createSeal(
 		});
 	});
 	// The seal is stored, so a failed prompt is not an error: reconcileReminders reports the status.
-	await Promise.allSettled([requestReminderPermissionOnce(context)]);
+	await requestReminderPermissionOnce(context).catch(ignoreError);
 	await reconcileReminders(context);
 }
 

@@ -11,7 +11,7 @@ import { writeWithDraft } from "./draft";
 import { reconcileReminders } from "./reminders";
 
 /** Adds the vent to history and keeps the draft. */
-export function addVentToHistory(context: ActionContext, ventId: string): Promise<void> {
+export function saveVentKeepingDraft(context: ActionContext, ventId: string): Promise<void> {
 	return context.database.write((session) =>
 		markVentSaved(session, ventId, context.getCurrentTime()),
 	);

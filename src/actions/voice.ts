@@ -17,8 +17,9 @@ export async function prepareVoiceInput(context: ActionContext): Promise<VoiceRe
 	return permission === "granted" ? "available" : "permission_denied";
 }
 
+/** Not a system prompt: on Android it lasts the whole download, during which the app must lock. */
 export function installVoiceLanguage(context: ActionContext): Promise<void> {
-	return context.appLock.runSystemPrompt(() => context.transcriber.installLanguage());
+	return context.transcriber.installLanguage();
 }
 
 /** Appends the recording's text to the draft. The audio is deleted whatever the outcome. */
@@ -26,9 +27,11 @@ export async function transcribeRecording(
 	context: ActionContext,
 	audioUri: string,
 ): Promise<TranscriptionOutcome> {
+	const initialDeletionCount = context.deletionCount;
 	const transcript = await context.transcriber.transcribe(audioUri).catch(() => null);
 	try {
-		if (transcript === null) return "transcription_failed";
+		const wasDataDeleted = context.deletionCount !== initialDeletionCount;
+		if (transcript === null || wasDataDeleted) return "transcription_failed";
 		if (transcript.trim() === "") return "silent";
 		const text = appendText(context.draftStore.getState().text, transcript.trim());
 		await updateDraft(context, { text, inputMode: "spoken" });

@@ -16,6 +16,7 @@ type DatabaseTask<Result> = (session: Session) => Promise<Result>;
 
 /** Tasks run one at a time, in call order. A task must not call read or write itself. */
 export interface Database {
+	/** Runs task outside a transaction. */
 	read<Result>(task: DatabaseTask<Result>): Promise<Result>;
 	/** Runs task in one transaction. */
 	write<Result>(task: DatabaseTask<Result>): Promise<Result>;

@@ -1,3 +1,4 @@
+import { ignoreError } from "@/src/domain/ignore-error";
 import type { SqlConnection } from "./database-file";
 
 export async function runTransaction<Result>(
@@ -11,7 +12,7 @@ export async function runTransaction<Result>(
 		return result;
 	} catch (error) {
 		// After errors such as SQLITE_FULL, SQLite has rolled back already and ROLLBACK rejects.
-		await Promise.allSettled([connection.execute("ROLLBACK")]);
+		await connection.execute("ROLLBACK").catch(ignoreError);
 		throw error;
 	}
 }

@@ -1,5 +1,5 @@
 import { eq, sql } from "drizzle-orm";
-import { formatLocalDate } from "@/src/domain/plan";
+import { formatLocalDate } from "@/src/domain/time-format";
 import type { Session } from "./open-database";
 import { usageDayTable } from "./schema";
 

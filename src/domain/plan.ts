@@ -1,5 +1,4 @@
 import { millisecondsInWeek } from "date-fns/constants";
-import { formatISO } from "date-fns/formatISO";
 import type { Settings } from "./settings";
 
 export const FREE_HISTORY_LIMIT = 10;
@@ -19,9 +18,4 @@ export function hasProStatus(
 
 export function getRemainingRewriteCount({ isPro, dailyLimit, glazeCount }: Plan): number {
 	return isPro ? Number.POSITIVE_INFINITY : Math.max(0, dailyLimit - glazeCount);
-}
-
-/** Returns YYYY-MM-DD in the device's time zone. */
-export function formatLocalDate(date: Date): string {
-	return formatISO(date, { representation: "date" });
 }

@@ -1,5 +1,6 @@
 import { secondsInDay, secondsInHour, secondsInMinute } from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { formatISO } from "date-fns/formatISO";
 
 const NO_BREAK_SPACE = "\u00A0";
 const MAX_CLOCK_FORMAT_SECONDS = 3 * secondsInDay;
@@ -62,4 +63,9 @@ export function formatDateTime(date: Date, now: Date): string {
 	const day = formatRelativeDay(date, now);
 	const time = date.toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
 	return `${day.charAt(0).toUpperCase()}${day.slice(1)}, ${time.replace(/\s/g, NO_BREAK_SPACE)}`;
+}
+
+/** Returns YYYY-MM-DD in the device's time zone. */
+export function formatLocalDate(date: Date): string {
+	return formatISO(date, { representation: "date" });
 }

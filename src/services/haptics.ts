@@ -1,4 +1,5 @@
 import * as Haptics from "expo-haptics";
+import { ignoreError } from "@/src/domain/ignore-error";
 
 const HAPTIC_EFFECTS = {
 	selection: () => Haptics.selectionAsync(),
@@ -8,5 +9,5 @@ const HAPTIC_EFFECTS = {
 
 /** Never fails: a phone without a vibration motor needs no error. */
 export function playHaptic(effect: keyof typeof HAPTIC_EFFECTS): void {
-	Promise.allSettled([HAPTIC_EFFECTS[effect]()]);
+	HAPTIC_EFFECTS[effect]().catch(ignoreError);
 }

@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import { getPermissionStatus, type PermissionService, type PermissionStatus } from "./permission";
 
 const CHANNEL_ID = "seal-reminders";
@@ -17,8 +18,9 @@ export interface Reminders extends PermissionService {
 	subscribeToDeliveries(listener: () => void): () => void;
 }
 
-/** Android shows no permission prompt until a channel exists. iOS ignores the call. */
+/** Android shows no permission prompt until a channel exists. */
 async function createChannel(): Promise<void> {
+	if (Platform.OS !== "android") return;
 	await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
 		name: "Sealed messages",
 		importance: Notifications.AndroidImportance.DEFAULT,

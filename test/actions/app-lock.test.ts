@@ -1,8 +1,10 @@
+import { waitForever } from "@/dev/fakes/fake-state";
 import { setAppLockEnabled, unlockApp } from "@/src/actions/app-lock";
 import { exportData } from "@/src/actions/export-data";
 import { importData } from "@/src/actions/import-data";
 import { enableReminders } from "@/src/actions/reminders";
 import { getSettings } from "@/src/actions/settings";
+import { shareMessage } from "@/src/actions/share-message";
 import { purchaseSubscription, restorePurchases } from "@/src/actions/subscription";
 import { installVoiceLanguage, prepareVoiceInput } from "@/src/actions/voice";
 import { app, restartApp } from "./test-app";
@@ -43,6 +45,24 @@ test("removing the passcode turns the lock off", async () => {
 	expect(await isLockEnabled()).toBe(false);
 });
 
+test("leaving Android during a language download locks the app", async () => {
+	app.services.appLifecycle.reportsPromptsAsBackground = true;
+	jest.spyOn(app.services.transcriber, "installLanguage").mockImplementation(waitForever);
+	await unlockApp(app.context);
+	installVoiceLanguage(app.context);
+	app.store.setState({ appState: "background" });
+	expect(app.context.appLock.store.getState().isAuthenticated).toBe(false);
+});
+
+test("Android's share sheet does not lock the app", async () => {
+	app.services.appLifecycle.reportsPromptsAsBackground = true;
+	jest.spyOn(app.context, "shareText").mockImplementation(waitForever);
+	await unlockApp(app.context);
+	shareMessage(app.context, "No.");
+	app.store.setState({ appState: "background" });
+	expect(app.context.appLock.store.getState().isAuthenticated).toBe(true);
+});
+
 test.each([
 	["billing", "purchase", purchaseSubscription],
 	["billing", "restore", restorePurchases],
@@ -50,7 +70,6 @@ test.each([
 	["files", "pickFile", importData],
 	["reminders", "requestPermission", enableReminders],
 	["microphone", "requestPermission", prepareVoiceInput],
-	["transcriber", "installLanguage", installVoiceLanguage],
 ])("the Android prompt of %s.%s does not lock the app", async (serviceName, methodName, action) => {
 	app.services.appLifecycle.reportsPromptsAsBackground = true;
 	const service = app.services[serviceName];

@@ -117,12 +117,19 @@ test("a subscriber stays Pro", async () => {
 	expect(await isProUser(app.context)).toBe(true);
 });
 
-test("a fresh start replaces a corrupt database and removes its notifications", async () => {
+test("a fresh start replaces a corrupt database", async () => {
 	await sealNewVent();
 	await closeActionContext(app.context);
 	writeFileSync(app.databasePath, "corrupt".repeat(1000));
 	await deleteUnreadableDatabase(app.services);
 	app.context = await openActionContext(app.services);
 	expect((await selectAllRecords()).vents).toEqual([]);
+});
+
+test("a fresh start removes the old notifications", async () => {
+	await sealNewVent();
+	await closeActionContext(app.context);
+	await deleteUnreadableDatabase(app.services);
+	app.context = await openActionContext(app.services);
 	expect(getScheduledNotifications()).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { clearDraft, getDraftReplies, restoreDraft, updateDraft } from "@/src/actions/draft";
-import { addVentToHistory, deleteVent, saveVent } from "@/src/actions/vents";
+import { deleteVent, saveVent, saveVentKeepingDraft } from "@/src/actions/vents";
 import { app, restartApp, rewriteText, selectAllRecords, VENT_TEXT } from "./test-app";
 
 function getComposerContent() {
@@ -60,7 +60,7 @@ describe("clearDraft", () => {
 
 	test("keeps a vent that is in history", async () => {
 		const { vent } = await rewriteText();
-		await addVentToHistory(app.context, vent.id);
+		await saveVentKeepingDraft(app.context, vent.id);
 		await clearDraft(app.context);
 		expect((await selectAllRecords()).vents).toHaveLength(1);
 	});
@@ -76,14 +76,14 @@ describe("restoreDraft", () => {
 
 	test("restores the replies of a vent that is in history", async () => {
 		const { vent, replies } = await rewriteText();
-		await addVentToHistory(app.context, vent.id);
+		await saveVentKeepingDraft(app.context, vent.id);
 		await restoreDraft(app.context, await clearDraft(app.context));
 		expect(await getDraftReplies(app.context)).toMatchObject({ replies });
 	});
 
 	test("does not restore a vent that was deleted from history", async () => {
 		const { vent } = await rewriteText();
-		await addVentToHistory(app.context, vent.id);
+		await saveVentKeepingDraft(app.context, vent.id);
 		const clearedDraft = await clearDraft(app.context);
 		await deleteVent(app.context, vent.id);
 		await restoreDraft(app.context, clearedDraft);

@@ -1,6 +1,6 @@
 import { searchSavedVents } from "@/src/actions/history";
 import { regenerateReplies } from "@/src/actions/rewrite";
-import { addVentToHistory, editReply } from "@/src/actions/vents";
+import { editReply, saveVentKeepingDraft } from "@/src/actions/vents";
 import { insertVent } from "@/test/support/insert-vent";
 import { app, insertVents, rewriteText, setEntitlement } from "./test-app";
 
@@ -56,7 +56,7 @@ test("search follows an edit of a reply", async () => {
 });
 
 test("search covers a generation added after saving", async () => {
-	await addVentToHistory(app.context, (await rewriteText()).vent.id);
+	await saveVentKeepingDraft(app.context, (await rewriteText()).vent.id);
 	const replies = { cold: "No.", neutral: "No, thanks.", warm: "Regenerated." };
 	jest.spyOn(app.context.defaultServer.service, "rewrite").mockResolvedValue(replies);
 	await regenerateReplies(app.context);

@@ -1,6 +1,6 @@
 import { getDraftReplies, updateDraft } from "@/src/actions/draft";
 import { listSavedVents } from "@/src/actions/history";
-import { addVentToHistory, deleteVent, editReply, saveVent } from "@/src/actions/vents";
+import { deleteVent, editReply, saveVent, saveVentKeepingDraft } from "@/src/actions/vents";
 import {
 	app,
 	getScheduledNotifications,
@@ -34,9 +34,9 @@ test("saving keeps text that was edited after the rewrite", async () => {
 	expect(app.context.draftStore.getState().text).toBe("One more thing.");
 });
 
-test("addVentToHistory keeps the draft", async () => {
+test("saveVentKeepingDraft keeps the draft", async () => {
 	const { vent } = await rewriteText();
-	await addVentToHistory(app.context, vent.id);
+	await saveVentKeepingDraft(app.context, vent.id);
 	expect(await listHistoryIds()).toEqual([vent.id]);
 	expect(app.context.draftStore.getState().text).toBe(VENT_TEXT);
 });
@@ -64,7 +64,7 @@ test("deleting a vent deletes its replies, seals and notifications", async () =>
 
 test("deleting a vent removes its copy from the composer", async () => {
 	const { vent } = await rewriteText();
-	await addVentToHistory(app.context, vent.id);
+	await saveVentKeepingDraft(app.context, vent.id);
 	await deleteVent(app.context, vent.id);
 	expect(app.context.draftStore.getState().text).toBe("");
 });

@@ -1,5 +1,5 @@
 import { CANNED_TRANSCRIPT } from "@/dev/fakes/fake-transcriber";
-import { deleteTemporaryFiles } from "@/src/actions/delete-data";
+import { deleteAllData, deleteTemporaryFiles } from "@/src/actions/delete-data";
 import { updateDraft } from "@/src/actions/draft";
 import { prepareVoiceInput, transcribeRecording } from "@/src/actions/voice";
 import { app } from "./test-app";
@@ -10,14 +10,25 @@ beforeEach(() => {
 	app.files.recordingUris = [AUDIO_URI];
 });
 
-test("a transcript is appended, past the length limit too, and marks the draft spoken", async () => {
+test("a transcript is appended, past the length limit too", async () => {
 	const text = "a".repeat(2000);
 	await updateDraft(app.context, { text });
 	await transcribeRecording(app.context, AUDIO_URI);
-	expect(app.context.draftStore.getState()).toMatchObject({
-		text: `${text} ${CANNED_TRANSCRIPT}`,
-		inputMode: "spoken",
+	expect(app.context.draftStore.getState().text).toBe(`${text} ${CANNED_TRANSCRIPT}`);
+});
+
+test("a transcript marks the draft spoken", async () => {
+	await transcribeRecording(app.context, AUDIO_URI);
+	expect(app.context.draftStore.getState().inputMode).toBe("spoken");
+});
+
+test("a transcript that arrives after Delete all data is discarded", async () => {
+	jest.spyOn(app.services.transcriber, "transcribe").mockImplementation(async () => {
+		await deleteAllData(app.context);
+		return CANNED_TRANSCRIPT;
 	});
+	await transcribeRecording(app.context, AUDIO_URI);
+	expect(app.context.draftStore.getState().text).toBe("");
 });
 
 test("text typed during transcription is kept", async () => {

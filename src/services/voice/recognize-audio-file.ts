@@ -6,6 +6,7 @@ import {
 } from "expo-speech-recognition";
 import { Platform } from "react-native";
 import { assembleTranscript } from "./assemble-transcript";
+import { CHANNEL_COUNT, SAMPLE_RATE_HZ } from "./audio-format";
 
 /** Leaves room for a 60 s recording on a phone that recognizes no faster than real time. */
 const RECOGNITION_TIMEOUT_MS = 90_000;
@@ -35,8 +36,7 @@ function createRecognitionOptions(uri: string, locale: string): ExpoSpeechRecogn
 		interimResults:
 			Platform.OS === "ios" &&
 			Number.parseInt(Platform.Version, 10) < FIRST_IOS_VERSION_WITH_FINAL_UTTERANCES,
-		// Android does not resample, so this must be the recording's real format.
-		audioSource: { uri, sampleRate: 16_000, audioChannels: 1 },
+		audioSource: { uri, sampleRate: SAMPLE_RATE_HZ, audioChannels: CHANNEL_COUNT },
 	};
 }
 

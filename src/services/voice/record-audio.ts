@@ -5,15 +5,15 @@ import {
 	type RecordingOptions,
 	setAudioModeAsync,
 } from "expo-audio";
+import { CHANNEL_COUNT, SAMPLE_RATE_HZ } from "./audio-format";
 
 export const MAX_RECORDING_SECONDS = 60;
 const POLL_INTERVAL_MS = 250;
 
-/** 16 kHz mono: Android's recognizer does not resample. */
 export const RECORDING_OPTIONS: RecordingOptions = {
 	extension: ".m4a",
-	sampleRate: 16_000,
-	numberOfChannels: 1,
+	sampleRate: SAMPLE_RATE_HZ,
+	numberOfChannels: CHANNEL_COUNT,
 	bitRate: 48_000,
 	isMeteringEnabled: true,
 	android: { outputFormat: "mpeg4", audioEncoder: "aac" },
