@@ -3,7 +3,6 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ProBenefits } from "@/components/paywall/pro-benefits";
 import { PurchaseActions } from "@/components/paywall/purchase-actions";
-import { Backdrop } from "@/components/ui/backdrop";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -24,7 +23,7 @@ export default function PaywallScreen(): ReactNode {
 
 	return (
 		<Screen
-			backdrop={<Backdrop variant="top" />}
+			gradient="top"
 			header={
 				<View style={styles.header}>
 					<IconButton icon={X} label="Close" background="background" onPress={navigateBack} />

@@ -1,3 +1,4 @@
+import { useIsMutating } from "@tanstack/react-query";
 import { type ReactNode, useEffect } from "react";
 import { TabRedirect } from "@/components/navigation/tab-redirect";
 import { FailedResults } from "@/components/replies/failed-results";
@@ -12,6 +13,7 @@ export default function ResultsScreen(): ReactNode {
 	const { state, cancelRequest } = useRewriteRequest();
 	const draftReplies = useDraftReplies();
 	const draftLabel = useDraft((draft) => getVentInput(draft).label);
+	const isActionPending = useIsMutating() > 0;
 	useEffect(() => cancelRequest, [cancelRequest]);
 
 	// Until a new vent's rewrite succeeds, draftReplies still belongs to the previous vent.
@@ -22,5 +24,7 @@ export default function ResultsScreen(): ReactNode {
 			<PendingResults label={draftLabel} />
 		);
 	}
-	return draftReplies ? <LoadedResults {...draftReplies} /> : <TabRedirect path="/" />;
+	if (draftReplies) return <LoadedResults {...draftReplies} />;
+	// createSeal resets the draft before it finishes, and then opens another tab.
+	return !isActionPending && <TabRedirect path="/" />;
 }

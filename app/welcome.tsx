@@ -3,7 +3,6 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import Wind from "lucide-react-native/icons/wind";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Backdrop } from "@/components/ui/backdrop";
 import { FeatureRow } from "@/components/ui/feature-row";
 import { Logo } from "@/components/ui/logo";
 import { Screen } from "@/components/ui/screen";
@@ -15,7 +14,7 @@ import { SPACING } from "@/theme/layout";
 export default function WelcomeScreen(): ReactNode {
 	const isShortScreen = useIsShortScreen();
 	return (
-		<Screen backdrop={<Backdrop variant="bottom" />} footer={<WelcomeActions />}>
+		<Screen gradient="bottom" footer={<WelcomeActions />}>
 			<View style={styles.brand}>
 				<Logo width={isShortScreen ? 60 : 84} />
 				<Text role="heading" variant={isShortScreen ? "title" : "display"}>

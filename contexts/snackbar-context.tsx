@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useState } from "react";
+import { createContext, type ReactNode, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
@@ -23,17 +23,21 @@ export function useShowSnackbar(): (content: SnackbarContent) => void {
 }
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
-	const [content, setContent] = useState<SnackbarContent | null>(null);
+	const [content, setContent] = useState<(SnackbarContent & { key: number }) | null>(null);
+	// A new key remounts the snackbar, which restarts its timer.
+	const showSnackbar = useCallback((newContent: SnackbarContent) => {
+		setContent((previousContent) => ({ ...newContent, key: (previousContent?.key ?? 0) + 1 }));
+	}, []);
 	const colors = useColors();
 	const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
 	useAnnouncement(content?.message ?? null);
 
 	return (
-		<ShowSnackbarContext value={setContent}>
+		<ShowSnackbarContext value={showSnackbar}>
 			{children}
 			{content && (
 				<Snackbar
-					key={content.message}
+					key={content.key}
 					visible
 					duration={content.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
 					action={

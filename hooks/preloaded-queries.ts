@@ -16,7 +16,7 @@ import type { SealWithTier } from "@/src/database/seal-queries";
 import type { Plan } from "@/src/domain/plan";
 import type { Settings } from "@/src/domain/settings";
 import type { VentWithReplies } from "@/src/domain/vent";
-import { DATABASE_KEY } from "./query-client";
+import { DATABASE_QUERY_KEY } from "./query-client";
 
 type DatabaseQuery<Data> = {
 	name: string;
@@ -62,7 +62,7 @@ function getQueryOptions<Data>(
 	{ name, load, getExpiryTime }: DatabaseQuery<Data>,
 ): UseSuspenseQueryOptions<Data> {
 	return {
-		queryKey: [DATABASE_KEY, name],
+		queryKey: [DATABASE_QUERY_KEY, name],
 		queryFn: () => load(context),
 		gcTime: Number.POSITIVE_INFINITY,
 		refetchInterval({ state: { data } }) {

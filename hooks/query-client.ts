@@ -1,7 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 
 /** The first element of the key of every query that reads the database. */
-export const DATABASE_KEY = "database";
+export const DATABASE_QUERY_KEY = "database";
 
 export function createQueryClient(): QueryClient {
 	const queryClient = new QueryClient({
@@ -18,7 +18,7 @@ export function createQueryClient(): QueryClient {
 		},
 	});
 	// A screen without data goes to the error boundary. One that has data keeps showing it.
-	queryClient.setQueryDefaults([DATABASE_KEY], {
+	queryClient.setQueryDefaults([DATABASE_QUERY_KEY], {
 		throwOnError: (_error, query) => query.state.data === undefined,
 	});
 	return queryClient;
@@ -26,5 +26,5 @@ export function createQueryClient(): QueryClient {
 
 /** Includes preloaded queries that nothing observes, so that no screen opens on outdated data. */
 export function invalidateDatabaseQueries(queryClient: QueryClient): Promise<void> {
-	return queryClient.invalidateQueries({ queryKey: [DATABASE_KEY], refetchType: "all" });
+	return queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY], refetchType: "all" });
 }

@@ -1,5 +1,4 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { useActionContext } from "@/contexts/action-context";
 import type { ActionContext } from "@/src/actions/action-context";
 import { getCustomServer } from "@/src/actions/custom-server";
@@ -12,7 +11,7 @@ import {
 } from "@/src/actions/history";
 import type { HistoryCursor, HistoryEntry } from "@/src/database/history-queries";
 import type { ServerConfig } from "@/src/rewrite/server/server-config";
-import { DATABASE_KEY } from "./query-client";
+import { DATABASE_QUERY_KEY } from "./query-client";
 
 /** Returns undefined until the first load completes. */
 function useDatabaseQuery<Data>(
@@ -20,7 +19,7 @@ function useDatabaseQuery<Data>(
 	load: (context: ActionContext) => Promise<Data>,
 ): Data | undefined {
 	const context = useActionContext();
-	return useQuery({ queryKey: [DATABASE_KEY, ...key], queryFn: () => load(context) }).data;
+	return useQuery({ queryKey: [DATABASE_QUERY_KEY, ...key], queryFn: () => load(context) }).data;
 }
 
 export function useSavedVent(ventId: string): SavedVentLookup | undefined {
@@ -44,9 +43,9 @@ export type History = {
 
 export function useHistory(query: string): History | undefined {
 	const context = useActionContext();
-	const isFocused = useIsFocused();
+
 	const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-		queryKey: [DATABASE_KEY, "history", query],
+		queryKey: [DATABASE_QUERY_KEY, "history", query],
 		async queryFn({ pageParam: cursor }) {
 			const page =
 				query === ""
@@ -57,8 +56,6 @@ export function useHistory(query: string): History | undefined {
 		initialPageParam: null as HistoryCursor | null,
 		getNextPageParam: (page) => page.nextCursor,
 		placeholderData: keepPreviousData,
-		// A refetch reloads every loaded page, so it waits until the list is on screen again.
-		enabled: isFocused,
 	});
 	if (!data) return undefined;
 	return {

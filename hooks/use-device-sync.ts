@@ -4,6 +4,7 @@ import { useActionContext } from "@/contexts/action-context";
 import { deleteTemporaryFiles } from "@/src/actions/delete-data";
 import { reconcileReminders } from "@/src/actions/reminders";
 import { refreshEntitlement } from "@/src/actions/subscription";
+import { ignoreError } from "@/src/domain/ignore-error";
 import { IS_ONLINE_KEY } from "./device-queries";
 import { invalidateDatabaseQueries } from "./query-client";
 
@@ -17,7 +18,7 @@ export function useDeviceSync(): void {
 
 	useEffect(() => {
 		async function syncEntitlement(): Promise<void> {
-			await Promise.allSettled([refreshEntitlement(context)]);
+			await refreshEntitlement(context).catch(ignoreError);
 			await invalidateDatabaseQueries(queryClient);
 		}
 

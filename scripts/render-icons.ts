@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { chromium } from "@playwright/test";
+import { BRAND_COLORS, COLORS } from "@/theme/colors";
 import { findChromiumPath } from "./find-chromium";
 
 type ImageSpec = { name: string; size: number; background?: string; html?: string };
@@ -19,8 +20,9 @@ const GRAIN_COLORS = ["#00000012", "#00000006", "#FFFFFF06", "#FFFFFF12"];
 
 function createGradientCss(scale: number): string {
 	const shape = `${125 * scale}% ${56 * scale}% at 50% ${50 + 64 * scale}%`;
-	const stops = "#FFC46B 0%, #FF8A5B 26%, #B678F5 46%, #4C8DF6 62%, transparent 100%";
-	return `radial-gradient(${shape}, ${stops}), #050507`;
+	const { yellow, orange, purple, blue } = BRAND_COLORS;
+	const stops = `${yellow} 0%, ${orange} 26%, ${purple} 46%, ${blue} 62%, transparent 100%`;
+	return `radial-gradient(${shape}, ${stops}), ${COLORS.dark.background}`;
 }
 
 function createLogoHtml(widthPercent: number, verticalOffsetPercent = 0): string {

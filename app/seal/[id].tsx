@@ -46,7 +46,7 @@ export default function SealScreen(): ReactNode {
 			</CountdownProvider>
 			<MessageCard
 				tier={seal.tier}
-				text={seal.heldText}
+				storedText={seal.heldText}
 				onEdit={(heldText) => edit.run({ sealId: id, heldText })}
 			/>
 			<OriginalVent sealId={id} />

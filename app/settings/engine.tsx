@@ -8,6 +8,7 @@ import {
 	APPLE_ENGINE_DESCRIPTIONS,
 	BUILT_IN_ENGINE_DESCRIPTION,
 	describeServerEngine,
+	ENGINE_TITLES,
 } from "@/components/settings/engine-descriptions";
 import { ListGroup } from "@/components/ui/list-group";
 import { ButtonListRow, RadioListRow } from "@/components/ui/list-row";
@@ -25,20 +26,17 @@ export default function EngineScreen(): ReactNode {
 		{
 			id: "built-in",
 			icon: Smartphone,
-			title: "This phone",
 			description: BUILT_IN_ENGINE_DESCRIPTION,
 		},
 		{
 			id: "apple",
 			icon: Sparkles,
-			title: "Apple’s model",
 			description: APPLE_ENGINE_DESCRIPTIONS[appleAvailability],
 			isDisabled: appleAvailability !== "available",
 		},
 		{
 			id: "server",
 			icon: Cloud,
-			title: "A server",
 			description: describeServerEngine(server),
 			isDisabled: server === null,
 		},
@@ -51,6 +49,7 @@ export default function EngineScreen(): ReactNode {
 					<RadioListRow
 						key={id}
 						{...option}
+						title={ENGINE_TITLES[id]}
 						isSelected={id === selectedEngineId}
 						onSelect={() => update.run({ preferredEngine: id })}
 					/>

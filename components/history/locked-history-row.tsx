@@ -47,12 +47,12 @@ export function LockedHistoryRow({ entry, now, onDelete }: HistoryRowProps): Rea
 
 const useStyles = createStyleHook((colors) => ({
 	card: { gap: 16, paddingTop: 16, paddingBottom: 24 },
-	// A box shadow blurs on both platforms. React Native's blur filter is Android only.
+	// A box shadow blurs on iOS and on Android 9 and later. The blur filter is Android only.
 	blur: {
-		height: 1,
+		height: 3,
 		borderRadius: RADII.pill,
 		backgroundColor: colors.placeholderCore,
-		boxShadow: `0 0 9px 5px ${colors.placeholderBlur}`,
+		boxShadow: `0 0 9px 4px ${colors.placeholderBlur}`,
 	},
 	title: { width: 68, marginLeft: SPACING.tiny },
 	words: { marginLeft: SPACING.tiny, opacity: 0.5 },

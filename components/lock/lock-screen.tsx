@@ -1,7 +1,6 @@
 import ScanFace from "lucide-react-native/icons/scan-face";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { Keyboard } from "react-native";
-import { Backdrop } from "@/components/ui/backdrop";
 import { Button } from "@/components/ui/button";
 import { Logo } from "@/components/ui/logo";
 import { Screen } from "@/components/ui/screen";
@@ -10,7 +9,6 @@ import { useShowSnackbar } from "@/contexts/snackbar-context";
 import { useAction } from "@/hooks/use-action";
 import { useExitOnBackButton } from "@/hooks/use-back-button";
 import { unlockApp } from "@/src/actions/app-lock";
-import { ColorSchemeContext } from "@/theme/theme-context";
 
 export function LockScreen({ isInBackground }: { isInBackground: boolean }): ReactNode {
 	const showSnackbar = useShowSnackbar();
@@ -30,12 +28,8 @@ export function LockScreen({ isInBackground }: { isInBackground: boolean }): Rea
 
 	return (
 		<Screen
-			backdrop={<Backdrop variant="bottom" />}
-			footer={
-				<ColorSchemeContext value="light">
-					<Button label="Unlock" icon={ScanFace} onPress={unlock.run} />
-				</ColorSchemeContext>
-			}
+			gradient="bottom"
+			footer={<Button label="Unlock" icon={ScanFace} onPress={unlock.run} />}
 		>
 			<StatusMessage
 				illustration={<Logo width={84} />}

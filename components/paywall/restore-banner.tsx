@@ -22,7 +22,7 @@ export function RestoreBanner({ restore }: { restore: Action<void, Entitlement> 
 		<Banner
 			icon={RotateCcw}
 			title="Nothing to restore"
-			description="This store account has no subscription."
+			description="No active subscription was found."
 		/>
 	);
 }

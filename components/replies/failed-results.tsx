@@ -16,7 +16,7 @@ export function FailedResults({ label, request, error }: Props): ReactNode {
 	const { startRequest } = useRewriteRequest();
 	const { selectedEngineId, onDeviceEngineId } = useEngineStatus();
 	const { icon, title, description } = getFailureMessage(error);
-	const reassurance = usePlan().isPro
+	const costNote = usePlan().isPro
 		? "Your vent is safe."
 		: "Your vent is safe, and this didn’t use one of today’s rewrites.";
 	useAnnouncement(title);
@@ -38,7 +38,7 @@ export function FailedResults({ label, request, error }: Props): ReactNode {
 				</>
 			}
 		>
-			<StatusMessage icon={icon} title={title} description={`${description} ${reassurance}`} />
+			<StatusMessage icon={icon} title={title} description={`${description} ${costNote}`} />
 		</Screen>
 	);
 }

@@ -9,7 +9,7 @@ import type { GenerationPager } from "@/hooks/use-generation-pager";
 import type { EngineId } from "@/src/domain/engine";
 import { SIZES, SPACING } from "@/theme/layout";
 
-const ENGINE_CREDITS: Record<EngineId, string> = {
+const ENGINE_ATTRIBUTIONS: Record<EngineId, string> = {
 	server: "Written by a server",
 	apple: "Written by Apple’s model",
 	"built-in": "From built-in phrases",
@@ -31,7 +31,7 @@ export function GenerationCaption({
 	return (
 		<Row style={styles.row}>
 			<Text variant="caption" color="textSecondary" style={styles.caption}>
-				{[reply && ENGINE_CREDITS[reply.engine], note].filter(Boolean).join(" · ")}
+				{[reply && ENGINE_ATTRIBUTIONS[reply.engine], note].filter(Boolean).join(" · ")}
 			</Text>
 			{generationCount > 1 && (
 				<Row gap={0}>

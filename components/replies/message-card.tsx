@@ -15,7 +15,8 @@ import { TIER_PRESENTATION } from "./tier-presentation";
 
 type Props = {
 	tier: Tier;
-	text: string;
+
+	storedText: string;
 	/** Called on each keystroke, never with blank text. */
 	onEdit: (text: string) => void;
 	/** Called when the message is copied or shared. */
@@ -23,13 +24,23 @@ type Props = {
 };
 
 /** An editable message with Copy and Share. */
-export function MessageCard({ tier, text, onEdit, onUse }: Props): ReactNode {
-	const [edit, setEdit] = useState<{ initialText: string; inputText: string } | null>(null);
+export function MessageCard({ tier, storedText, onEdit, onUse }: Props): ReactNode {
+	// The last edit takes precedence, because storedText lags behind it until it is saved.
+	const [editedText, setEditedText] = useState<string | null>(null);
+	const text = editedText ?? storedText;
+	const [edit, setEdit] = useState<{ previousText: string; inputText: string } | null>(null);
 	const [textHeight, setTextHeight] = useState(0);
 	const { title } = TIER_PRESENTATION[tier];
 
 	function startEditing(): void {
-		setEdit({ initialText: text, inputText: text });
+		setEdit({ previousText: text, inputText: text });
+	}
+
+	function changeText(inputText: string, previousText: string): void {
+		const nextText = inputText.trim() === "" ? previousText : inputText;
+		setEdit({ previousText, inputText });
+		setEditedText(nextText);
+		onEdit(nextText);
 	}
 
 	return (
@@ -41,10 +52,7 @@ export function MessageCard({ tier, text, onEdit, onUse }: Props): ReactNode {
 					multiline
 					scrollEnabled={false}
 					value={edit.inputText}
-					onChangeText={(inputText) => {
-						setEdit({ ...edit, inputText });
-						onEdit(inputText.trim() === "" ? edit.initialText : inputText);
-					}}
+					onChangeText={(inputText) => changeText(inputText, edit.previousText)}
 					style={{ minHeight: textHeight + TEXT_STYLES.body.lineHeight }}
 				/>
 			) : (
@@ -59,11 +67,7 @@ export function MessageCard({ tier, text, onEdit, onUse }: Props): ReactNode {
 			)}
 			<Row gap={0}>
 				<Row wraps style={styles.sendButtons}>
-					<SendButtons
-						tier={tier}
-						text={edit?.inputText.trim() ? edit.inputText : text}
-						onUse={onUse}
-					/>
+					<SendButtons tier={tier} text={text} onUse={onUse} />
 				</Row>
 				<View style={styles.editButton}>
 					{edit ? (

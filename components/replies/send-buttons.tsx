@@ -6,6 +6,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { Chip } from "@/components/ui/chip";
 import { useAction } from "@/hooks/use-action";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { shareMessage } from "@/src/actions/share-message";
 import type { Tier } from "@/src/domain/tier";
 import { playHaptic } from "@/src/services/haptics";
 import { TIER_PRESENTATION } from "./tier-presentation";
@@ -24,9 +25,9 @@ export function SendButtons({ tier, text, onUse }: Props): ReactNode {
 		setIsCopied(await setStringAsync(text));
 		playHaptic("success");
 	});
-	const share = useAction(({ appLock, shareText }) => {
+	const share = useAction((context) => {
 		onUse?.();
-		return appLock.runSystemPrompt(() => shareText(text));
+		return shareMessage(context, text);
 	});
 
 	useEffect(() => {

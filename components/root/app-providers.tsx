@@ -26,7 +26,7 @@ export function AppProviders({ children, onRestart }: Props): ReactNode {
 	}, [isLoading]);
 
 	if (isLoading) return null;
-	// The error boundary takes other failures, so that an intact database is never offered for erasure.
+	// The database opened, so the error boundary takes this failure and offers no fresh start.
 	if (startup.status === "failed") throw startup.error;
 	if (startup.status !== "ready") return <RecoveryScreen onRestart={onRestart} />;
 	return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
-import { HorizonGradient } from "@/components/ui/horizon-gradient";
+import { BrandGradient } from "@/components/ui/brand-gradient";
 import { useCountdownTime } from "@/contexts/countdown-context";
 import type { SealWithTier } from "@/src/database/seal-queries";
 import { getSealProgress } from "@/src/domain/seal";
@@ -12,7 +12,7 @@ const WIDTH = 350;
 const HEIGHT = 174;
 const CENTER_X = WIDTH / 2;
 const ARC_RADII: Record<Tier, number> = { warm: 72, neutral: 115, cold: 158 };
-/** The height above the horizon at which a dot starts and ends. */
+/** The height above the baseline at which a dot starts and ends. */
 const DOT_CLEARANCE = 16;
 /** More dots than this would merge into solid arcs. */
 const MAX_DOT_COUNT = 24;
@@ -42,7 +42,7 @@ export function SealProgressChart({ seals }: { seals: SealWithTier[] }): ReactNo
 	return (
 		<View aria-hidden style={styles.chart}>
 			<Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-				<HorizonGradient cx={CENTER_X} cy={HEIGHT} rx={124} ry={124} isSoft />
+				<BrandGradient cx={CENTER_X} cy={HEIGHT} rx={124} ry={124} isSoft />
 				{TIERS.map((tier) => (
 					<Circle
 						key={tier}

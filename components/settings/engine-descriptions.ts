@@ -1,4 +1,11 @@
 import type { EngineStatus } from "@/src/actions/engines";
+import type { EngineId } from "@/src/domain/engine";
+
+export const ENGINE_TITLES: Record<EngineId, string> = {
+	server: "A server",
+	apple: "Apple’s model",
+	"built-in": "This phone",
+};
 
 export const BUILT_IN_ENGINE_DESCRIPTION =
 	"Recognizes the situation and assembles prepared English phrases. Instant and works offline.";

@@ -11,19 +11,14 @@ import { Sheet } from "@/components/ui/sheet";
 import { useEngineStatus, useSettings } from "@/hooks/preloaded-queries";
 import { useAction } from "@/hooks/use-action";
 import { updateSettings } from "@/src/actions/settings";
-import type { EngineId } from "@/src/domain/engine";
 import { RECALL_PRESET_HOURS } from "@/src/domain/recall";
 import { APPEARANCES, type AppearancePreference } from "@/src/domain/settings";
+import { ENGINE_TITLES } from "./engine-descriptions";
 
 const APPEARANCE_LABELS: Record<AppearancePreference, string> = {
 	system: "System",
 	light: "Light",
 	dark: "Dark",
-};
-const ENGINE_LABELS: Record<EngineId, string> = {
-	server: "A server",
-	apple: "Apple’s model",
-	"built-in": "This phone",
 };
 const RECALL_OPTIONS = RECALL_PRESET_HOURS.map((hours) => ({
 	value: hours,
@@ -56,7 +51,7 @@ export function PreferencesSection(): ReactNode {
 				<ButtonListRow
 					icon={Sparkles}
 					title="Replies written by"
-					value={ENGINE_LABELS[selectedEngineId]}
+					value={ENGINE_TITLES[selectedEngineId]}
 					onPress={() => router.navigate("/settings/engine")}
 				/>
 				<ButtonListRow

@@ -43,10 +43,10 @@ export function ServerForm({ savedConfig }: { savedConfig: ServerConfig | null }
 		setValues({ ...values, ...changes });
 	}
 
-	function submitForm(runAction: (config: ServerConfig) => void): void {
+	function submitForm(onValidConfig: (config: ServerConfig) => void): void {
 		Keyboard.dismiss();
 		setWasSubmitted(true);
-		if (config) runAction(config);
+		if (config) onValidConfig(config);
 	}
 
 	return (

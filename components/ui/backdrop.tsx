@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { createStyleHook } from "@/theme/theme-context";
-import { HorizonGradient } from "./horizon-gradient";
+import { BrandGradient } from "./brand-gradient";
 
 /** Ellipses in percent of the screen's width and height. */
 const GRADIENT_SHAPES = {
@@ -22,7 +22,7 @@ export function Backdrop({ variant }: { variant: keyof typeof GRADIENT_SHAPES })
 	return (
 		<View aria-hidden style={styles.backdrop}>
 			<Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-				<HorizonGradient {...shape} cy={shape.cy + offset} />
+				<BrandGradient {...shape} cy={shape.cy + offset} />
 			</Svg>
 			{variant !== "faint" && (
 				<View style={styles.grainLayer}>

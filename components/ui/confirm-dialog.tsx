@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { Dialog } from "react-native-paper";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { RADII, SPACING } from "@/theme/layout";
 import { createStyleHook } from "@/theme/theme-context";
 import { Button, ButtonRow } from "./button";
@@ -30,6 +31,7 @@ export function ConfirmDialog({
 	const styles = useStyles();
 	// On iOS, Paper would resolve a percentage against the dialog's own height.
 	const maxHeight = useWindowDimensions().height * 0.85;
+	const isShortScreen = useIsShortScreen();
 	useAnnouncement(title);
 
 	function handleConfirm(): void {
@@ -49,7 +51,12 @@ export function ConfirmDialog({
 					<Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
 						{title}
 					</Text>
-					<Text variant="secondary" color="textSecondary" style={styles.description}>
+					<Text
+						variant="secondary"
+						color="textSecondary"
+						maxFontSizeMultiplier={isShortScreen ? 1.4 : 2}
+						style={styles.description}
+					>
 						{description}
 					</Text>
 					<ButtonRow>

@@ -56,7 +56,7 @@ function SheetPanel({ title, description, onClose, children, footer }: Props): R
 					<View collapsable={false}>
 						<View style={styles.handle} />
 						<Row justify="space-between" style={styles.header}>
-							<Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+							<Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
 								{title}
 							</Text>
 							<IconButton

@@ -10,7 +10,6 @@ import { useAction } from "@/hooks/use-action";
 import { updateSettings } from "@/src/actions/settings";
 import type { EngineId } from "@/src/domain/engine";
 import { SPACING } from "@/theme/layout";
-import { ColorSchemeContext } from "@/theme/theme-context";
 
 export function WelcomeActions(): ReactNode {
 	const { selectedEngineId, onDeviceEngineId, server } = useEngineStatus();
@@ -37,13 +36,11 @@ export function WelcomeActions(): ReactNode {
 					/>
 				</Card>
 			)}
-			{/* The gradient behind these is bright in both schemes. */}
-			<ColorSchemeContext value="light">
-				<Button label="Start venting" onPress={() => completeWelcome(selectedEngineId)} />
-				<Text variant="caption" weight="semibold" isCentered>
-					No account. No tracking.
-				</Text>
-			</ColorSchemeContext>
+
+			<Button label="Start venting" onPress={() => completeWelcome(selectedEngineId)} />
+			<Text variant="caption" weight="semibold" isCentered>
+				No account. No tracking.
+			</Text>
 		</>
 	);
 }

@@ -1,7 +1,9 @@
+import { createPlaceholderPattern } from "@/src/anonymization/placeholder";
 import type { ReplySet } from "@/src/domain/tier";
 import { createBuiltInEngine } from "@/src/rewrite/built-in/create-built-in-engine";
 import { RewriteError } from "@/src/rewrite/rewrite-error";
 import type { RewriteOptions, RewriteService } from "@/src/rewrite/rewrite-service";
+import { waitForever } from "./fake-state";
 
 export const FAKE_REWRITE_MODES = ["composed", "fixed", "fail", "malformed", "hang"] as const;
 
@@ -14,12 +16,12 @@ type FakeRewriteControls = {
 };
 
 const FIXED_REPLIES: ReplySet = {
-	cold: "I'm not available for this.",
-	neutral: "Thanks for letting me know. I'm not available for this.",
-	warm: "I can tell this matters to you, and I'm glad you told me. I'm not available for this, but I hope it goes well.",
+	cold: "I’m not available for this.",
+	neutral: "Thanks for letting me know. I’m not available for this.",
+	warm: "I can tell this matters to you, and I’m glad you told me. I’m not available for this, but I hope it goes well.",
 };
 
-const CONTACT_PLACEHOLDER = /\[(?:EMAIL|PHONE)(?:_\d+)?\]/g;
+const CONTACT_PLACEHOLDER = createPlaceholderPattern(["EMAIL", "PHONE"]);
 /** Keeps the replies within the length limit when a vent lists many contacts. */
 const MAX_ECHOED_PLACEHOLDERS = 4;
 
@@ -44,7 +46,7 @@ export function createFakeRewriteService({
 				case "malformed":
 					return { ...FIXED_REPLIES, warm: "" };
 				case "hang":
-					return new Promise(() => {});
+					return waitForever();
 			}
 		},
 	};

@@ -30,9 +30,13 @@ async function unlockApp({ setFakeState }) {
 }
 
 describe("the setting", () => {
-	test("is off by default, and turns on after authentication", async () => {
+	test("is off by default", async () => {
 		await renderApp({ url: "/settings" });
 		expect(getLockSwitch()).not.toBeChecked();
+	});
+
+	test("turns on after authentication", async () => {
+		await renderApp({ url: "/settings" });
 		await pressControl("switch", "App lock");
 		expect(getLockSwitch()).toBeChecked();
 	});
@@ -84,7 +88,7 @@ describe("leaving the app", () => {
 		expect(queryHeading(LOCK_TITLE)).toBeOnTheScreen();
 	});
 
-	test("prompts on return, and keeps an open sheet", async () => {
+	test("shows an open sheet again after the prompt on return", async () => {
 		const { setFakeState } = await renderUnlockedApp();
 		await pressButton(/^Appearance/);
 		await setFakeState({ appState: "background" });

@@ -38,6 +38,7 @@ test("Back cancels a dialog", async () => {
 	await renderApp({ url: `/seal/${SEAL_ID}`, seed: seedSeal });
 	await pressButton("Delete seal");
 	await pressBackButton();
+	expect(queryHeading("Delete this seal?")).not.toBeOnTheScreen();
 	expect(screen.getByText(HELD_TEXT)).toBeOnTheScreen();
 });
 

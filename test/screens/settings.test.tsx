@@ -18,12 +18,18 @@ test("the default reminder survives a restart", async () => {
 	expect(screen.getByRole("radio", { name: "48 hours" })).toBeChecked();
 });
 
-test("the dark appearance applies to the app and to native UI", async () => {
+test("the dark appearance applies to the app", async () => {
+	await renderApp({ url: "/settings" });
+	await pressButton(/^Appearance/);
+	await pressControl("radio", "Dark");
+	expect(queryHeading("Appearance")).toHaveStyle({ color: COLORS.dark.text });
+});
+
+test("the dark appearance applies to native UI", async () => {
 	const display = { setAppearance: jest.fn(), protectAppSwitcher: jest.fn() };
 	await renderApp({ url: "/settings", services: { display } });
 	await pressButton(/^Appearance/);
 	await pressControl("radio", "Dark");
-	expect(queryHeading("Appearance")).toHaveStyle({ color: COLORS.dark.text });
 	expect(display.setAppearance).toHaveBeenLastCalledWith("dark");
 });
 

@@ -71,4 +71,5 @@ test("cancelling the picker leaves the screen unchanged", async () => {
 	await renderApp({ url: "/settings/transfer" });
 	await pressButton("Choose a file");
 	expect(getButton("Choose a file")).toBeEnabled();
+	expect(screen.queryByText(/Import finished|Nothing was imported/)).not.toBeOnTheScreen();
 });

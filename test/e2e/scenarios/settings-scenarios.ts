@@ -19,6 +19,26 @@ async function importFile(page, fileText) {
 	});
 }
 
+/** Fills the form with a loopback address that the page answers with status. */
+async function enterServer(page, status = 200) {
+	const content = JSON.stringify({
+		cold: "No.",
+		neutral: "No, thanks.",
+		warm: "Thank you, but no.",
+	});
+	await page.route("**/chat/completions", (route) =>
+		route.fulfill({ status, json: { choices: [{ message: { content } }] } }),
+	);
+	await getControl(page, "textbox", "Address").fill(`${new URL(page.url()).origin}/v1`);
+	await getControl(page, "textbox", "Model").fill("small");
+}
+
+function stallFileReading(page) {
+	return page.evaluate(() => {
+		File.prototype.text = () => new Promise(() => {});
+	});
+}
+
 const tab = "Settings";
 
 export const SETTINGS_SCENARIOS = {
@@ -85,6 +105,43 @@ export const SETTINGS_SCENARIOS = {
 		tab,
 		steps: [...OPEN_SERVER_FORM, "Save"],
 		expected: "Enter the model’s name.",
+	},
+	"settings-server-connected": {
+		tab,
+		steps: [...OPEN_SERVER_FORM, (page) => enterServer(page, 200), "Test connection"],
+		expected: "Connected",
+	},
+	"settings-server-refused": {
+		tab,
+		steps: [...OPEN_SERVER_FORM, (page) => enterServer(page, 401), "Test connection"],
+		expected: "The server refused access",
+	},
+	"settings-server-discard": {
+		tab,
+		steps: [...OPEN_SERVER_FORM, enterServer, "Back"],
+		expected: "Discard your changes?",
+	},
+	"settings-server-remove": {
+		tab,
+		steps: [...OPEN_SERVER_FORM, enterServer, "Save", "Remove server"],
+		expected: "Remove this server?",
+	},
+	"settings-restore-failed": {
+		tab,
+		fakes: { storeMode: "unreachable" },
+		steps: ["Restore purchases"],
+		expected: "Couldn’t restore",
+	},
+	"paywall-restored": {
+		tab,
+		fakes: { entitlementMode: "restorable" },
+		steps: ["See Pro", "Restore"],
+		expected: "Pro is restored",
+	},
+	"transfer-progress": {
+		tab,
+		steps: ["Export and import", stallFileReading, (page) => importFile(page, "{}")],
+		expected: "Choose a file",
 	},
 	transfer: { tab, steps: ["Export and import"], expected: "Choose a file" },
 	"transfer-export-warning": {

@@ -12,6 +12,12 @@ const typeVent = (page) => getVentField(page).fill(VENT_TEXT);
 const waitForRecording = (page) => page.getByText("0:03 / 1:00").waitFor();
 const WITH_SERVER = { hasDefaultServer: true };
 
+function removeMicrophone(page) {
+	return page.evaluate(() => {
+		navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error("No audio input device"));
+	});
+}
+
 export const VENT_SCENARIOS = {
 	welcome: { isFirstLaunch: true, expected: "Start venting" },
 	"welcome-server": {
@@ -70,6 +76,10 @@ export const VENT_SCENARIOS = {
 		fakes: { transcriberMode: "silent" },
 		steps: ["Speak instead", "Finish recording"],
 		expected: "We didn’t catch anything",
+	},
+	"voice-recording-failed": {
+		steps: [removeMicrophone, "Speak instead"],
+		expected: "Couldn’t record",
 	},
 	"voice-denied": { fakes: { microphonePermission: "blocked" }, expected: "Microphone is off" },
 	"voice-unsupported": {

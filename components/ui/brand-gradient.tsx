@@ -23,7 +23,7 @@ type Props = {
 };
 
 /** An SVG ellipse filled with the brand's radial gradient. */
-export function HorizonGradient({ isSoft, ...ellipseProps }: Props): ReactNode {
+export function BrandGradient({ isSoft, ...ellipseProps }: Props): ReactNode {
 	const gradientId = useId();
 	return (
 		<>
