@@ -3,7 +3,12 @@ import { findEmails } from "./find-emails";
 import { findLabel } from "./find-label";
 import { findPhoneNumbers } from "./find-phone-numbers";
 import { foldText } from "./fold-text";
-import { PLACEHOLDER_PATTERN, type PlaceholderKind, type Placeholders } from "./placeholder";
+import {
+	formatPlaceholder,
+	PLACEHOLDER_PATTERN,
+	type PlaceholderKind,
+	type Placeholders,
+} from "./placeholder";
 import type { TextRange } from "./text-match";
 
 export type AnonymizationInput = VentInput & {
@@ -27,7 +32,7 @@ export function anonymizeText(input: AnonymizationInput): Anonymization {
 		let placeholder: string;
 		do {
 			counts[kind] += 1;
-			placeholder = counts[kind] === 1 ? `[${kind}]` : `[${kind}_${counts[kind]}]`;
+			placeholder = formatPlaceholder(kind, counts[kind]);
 		} while (placeholders.has(placeholder));
 		placeholders.set(placeholder, value);
 		placeholdersByValue.set(value, placeholder);

@@ -1,5 +1,5 @@
 import { type FoldedText, getSourceRange, hasPartialCharacter } from "./fold-text";
-import { getLabelTerms } from "./get-label-terms";
+import { getAmbiguousNames, getLabelTerms, isCapitalized } from "./get-label-terms";
 import { getMatchRange, isMatchAt, type TextRange } from "./text-match";
 import { UNSPACED_SCRIPT } from "./unspaced-script";
 
@@ -15,8 +15,15 @@ const REGEX_SYNTAX_CHARACTER = /[\\^$.*+?()[\]{}|]/g;
 
 /** Returns the source ranges of label and of each name in it; ranges can overlap. */
 export function findLabel(foldedText: FoldedText, label: string): TextRange[] {
+	const capitalizedRanges = findTerms(foldedText, getAmbiguousNames(label)).filter(
+		({ start, end }) => isCapitalized(foldedText.source.slice(start, end)),
+	);
+	return [...findTerms(foldedText, getLabelTerms(label)), ...capitalizedRanges];
+}
+
+function findTerms(foldedText: FoldedText, terms: string[]): TextRange[] {
 	const { source, text } = foldedText;
-	return getLabelTerms(label)
+	return terms
 		.flatMap((term) => [...text.matchAll(createTermPattern(term))])
 		.map(getMatchRange)
 		.filter((range) => !hasPartialCharacter(foldedText, range))

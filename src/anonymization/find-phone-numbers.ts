@@ -29,6 +29,16 @@ const OTHER_FORMATS = [
 	new RegExp(String.raw`\b${DIGIT_WORD}(?:[ ,-]{1,2}${DIGIT_WORD}){6,}\b`, "g"),
 ];
 
+/** These outrank any quantity, so they are matched before masking. */
+const PRIORITY_FORMATS = [
+	// (415) 630-1045, +1 415 630 1045, 4156301045
+	/(?<!\d[.-]?)(?:\+?1[ .-]?)?(?:\(\d{3}\)|[2-9]\d\d)[ .-]?\d{3}[ .-]?\d{4}(?!\d)/g,
+	// her cell is 12-10-24
+	/(?=\d)(?<=\b(?:number|cell|mobile|phone|landline|tel|fax|whatsapp)(?: is |'s |: ?))\d(?:[./-]?\d){4,}/g,
+	// calling from 650-1200, but not calling from 930-1030pm
+	/(?=\d)(?<=\b(?:call|text|ring|rang|dial|phon|messag|reach)[a-z]{0,3}(?: me| us| him| her| them)?(?: from| at| on)? )\d{3}-\d{4}(?![./-]?\d|[ap]m)/g,
+];
+
 /**
  * Returns the source ranges of phone numbers; ranges can overlap. Matches by shape, because
  * libphonenumber's search skips invalid numbers and the local numbers of other regions.
@@ -39,6 +49,7 @@ export function findPhoneNumbers(foldedText: FoldedText, region: string | null):
 	);
 	const minDigitCount = getMinDigitCount(region);
 	const matches = [
+		...PRIORITY_FORMATS.flatMap((pattern) => [...foldedText.text.matchAll(pattern)]),
 		...[...text.matchAll(DIGIT_SEQUENCE)].filter((match) => isPhoneNumber(match, minDigitCount)),
 		...OTHER_FORMATS.flatMap((pattern) => [...text.matchAll(pattern)]),
 	];

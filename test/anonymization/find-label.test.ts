@@ -71,6 +71,31 @@ test.each(["Best", "Little", "Law"])("matches the surname %s alone", (surname) =
 	expect(getAnonymizedText(`Ms ${surname}`, `Dana ${surname}`)).toBe("Ms [PERSON]");
 });
 
+test.each([
+	["An Nguyen", "An"],
+	["Nguyen Van An", "An"],
+	["An Nguyen from work", "An"],
+	["Little John", "Little"],
+	["My Linh (boss)", "My"],
+	["Tô Minh", "To"],
+	["Mai Her", "Her"],
+])("the label %j matches the capitalized common word %j", (label, name) => {
+	expect(getAnonymizedText(`I told ${name} no`, label)).toBe("I told [PERSON] no");
+});
+
+test.each([
+	["An Nguyen", "I need an answer"],
+	["little John", "Little things add up"],
+	["My Boss", "My day is ruined"],
+	["My Awful Boss", "My day is ruined"],
+	["My Therapist", "My day is ruined"],
+	["My In-Laws", "My day is ruined. In short, no"],
+	["My Little Sister Dana", "My day is ruined. Little helps"],
+	["Dana From The Office", "The Office is on. From now on, no"],
+])("the label %j matches no common word in %j", (label, text) => {
+	expect(getAnonymizedText(text, label)).toBe(text);
+});
+
 test("the role matches alone in a label without a name", () => {
 	expect(getAnonymizedText("My boss took my day off. Some boss.", "my boss")).toBe(
 		"[PERSON] took my day off. Some [PERSON_2].",

@@ -93,6 +93,13 @@ test.each([
 	"he owes me 1234567",
 	"24/7 365",
 	"150000",
+	"rent of 1250-1375 a month",
+	"1250-1375 per month",
+	"a salary of 52500-57250",
+	"$899-1299",
+	"worked 8-5 9-6 10-7",
+	"9-17 10-18",
+	"calls from 930-1030pm",
 ])("leaves the quantity %s alone", (quantity) => {
 	const text = `It was ${quantity} and I'm done.`;
 	expect(getAnonymizedText(text)).toBe(text);
@@ -114,6 +121,30 @@ test.each([
 	["(555-1234)", "([PHONE])"],
 ])("separates the number from its neighbor in %s", (text, expected) => {
 	expect(getAnonymizedText(text)).toBe(expected);
+});
+
+test.each([
+	["he keeps calling from (415) 630-1045 am i crazy", "(415) 630-1045"],
+	["her cell is 555-1234 am I wrong", "555-1234"],
+	["it was 630-1045 am I wrong", "630-1045"],
+	["it was 415 630-1045 pm me", "415 630-1045"],
+	["it was 555-1234 am so done", "555-1234"],
+	["it was 22 33 44 10 am so done", "22 33 44 10"],
+	["555 2000 calls me daily", "555 2000"],
+	["+44 20 7946 2000 texts me daily", "+44 20 7946 2000"],
+	["22 33 44 55 texts me daily", "22 33 44 55"],
+	["it was 5551234 Grand Rapids", "5551234"],
+	["it was 555-1234 Bucks County", "555-1234"],
+	["he wants $$$ 612345678", "612345678"],
+	["he wants $$$ 555 1234", "555 1234"],
+	["it was 9123-4567 Bucks County", "9123-4567"],
+	["in Fort Worth 5551234", "5551234"],
+	["ask Jan 2012 3456", "2012 3456"],
+	["her number is 12-10-24", "12-10-24"],
+	["he keeps calling from 650-1200", "650-1200"],
+	["he gave me 630-1045 a week ago", "630-1045"],
+])("no quantity rule hides the number in %j", (text, number) => {
+	expect(getAnonymizedText(text)).toBe(text.replace(number, "[PHONE]"));
 });
 
 test.each(["555-1234 555-9876", "555-123-4567 / 555-987-6543", "(555) 123-4567 (555) 987-6543"])(
