@@ -30,13 +30,21 @@ const WORK_ACTIVITIES = [
 /** Marks a role as a third party: "in front of my boss", "told my mum". */
 const THIRD_PARTY_PREFIX =
 	/\b(?:of|with|to|about|for|at|told|tell|tells|telling|called|not|like) (?:(?:my|our|a|the) )?$|\b(?:your|his|her|their|old|former) $/;
-const MAX_PREFIX_LENGTH = 20;
+/** Overrides THIRD_PARTY_PREFIX: the role is the object of the user's anger or message. */
+const RECIPIENT_CONTEXTS = [
+	"(?:sick|tired|enough|scared|afraid|fed up) (?:to death )?of (?:(?:my|our|a|the) )?ROLE",
+	"(?:furious|angry|mad|livid|fuming|annoyed|irritated|frustrated|upset|pissed(?: off)?|fed up|done|had it|deal|dealing|wrong) (?:with|at) (?:(?:my|our|a|the) )?ROLE",
+	"(?:(?<=^|[.,!?] |\\n)|(?:i|im|ive|me|how) )(?:(?:am|really|just|already|need|want|have|going|keep|to|should|can|cant|must) )*(?:tell|telling|told|(?:say|saying|said)(?: no| this)? to|(?:reply|respond|write|talk|speak|explain) to|(?:scream|yell) at) (?:(?:my|our|a|the) )?ROLE",
+];
+const MAX_PREFIX_LENGTH = 60;
+
+function isRecipient(text: string, roleIndex: number): boolean {
+	const prefix = text.slice(Math.max(0, roleIndex - MAX_PREFIX_LENGTH), roleIndex);
+	return !THIRD_PARTY_PREFIX.test(prefix) || hasMatch(`${prefix}ROLE`, RECIPIENT_CONTEXTS);
+}
 
 function findRecipientRelationship(text: string): Relationship | null {
-	const recipient = findMatches(text, ROLES).find(
-		({ index }) =>
-			!THIRD_PARTY_PREFIX.test(text.slice(Math.max(0, index - MAX_PREFIX_LENGTH), index)),
-	);
+	const recipient = findMatches(text, ROLES).find(({ index }) => isRecipient(text, index));
 	if (!recipient) return null;
 	return hasMatch(recipient[0], WORK_ROLES) ? "work" : "personal";
 }

@@ -1,7 +1,8 @@
+import { createPlaceholderPattern, PLACEHOLDER_KINDS } from "@/src/anonymization/placeholder";
 import { normalizeText } from "@/src/domain/text";
 import type { Patterns } from "./catalog/catalog-entry";
 
-const PLACEHOLDER = /\[(?:person|email|phone)(?:_\d+)?\]/g;
+const PLACEHOLDER = createPlaceholderPattern(PLACEHOLDER_KINDS);
 const ABBREVIATIONS = new Map([
 	["u", "you"],
 	["ur", "your"],
@@ -35,8 +36,7 @@ function getRegExp(patterns: Patterns): RegExp {
  * placeholder becomes the word "person".
  */
 export function normalizeVent(text: string): string {
-	return normalizeText(text)
-		.replace(PLACEHOLDER, "person")
+	return normalizeText(text.replace(PLACEHOLDER, "person"))
 		.replace(/['"*]/g, "")
 		.replace(/ -+ |[–—()]/g, ", ")
 		.replace(/[-\t\r ]+/g, " ")

@@ -2,10 +2,15 @@ import { INTENTS } from "@/src/domain/intent";
 import { MAX_REPLY_LENGTH, TIERS } from "@/src/domain/tier";
 import { CATALOG } from "@/src/rewrite/built-in/catalog/catalog";
 import { composeReplies } from "@/src/rewrite/built-in/compose-replies";
+import { extractDetails } from "@/src/rewrite/built-in/extract-details";
 
 const VARIANT_COUNT = 7;
 const RELATIONSHIPS = ["personal", "work"];
-const CLOSED_INTENTS = ["end_contact", "refuse_physical_contact", "decline_romantic_interest"];
+const NO_INVITATION_INTENTS = [
+	"end_contact",
+	"refuse_physical_contact",
+	"decline_romantic_interest",
+];
 const LONGEST_CAPTURE = "maid of honor";
 const LONGEST_DAY = "next Wednesday afternoon";
 
@@ -64,14 +69,16 @@ describe("every reply in the catalog", () => {
 	});
 
 	test.each(["neutral", "warm"])(
-		"in the %s tier has a default closer unique to its intent",
+		"in the %s tier has a default final sentence unique to its intent",
 		(tier) => {
-			const closers = INTENTS.flatMap((intent) => [
+			const finalSentences = INTENTS.flatMap((intent) => [
 				...new Set(
 					listReplies({ intent, tier, details: null }).map((text) => text.split(/[.?] /).at(-1)),
 				),
 			]);
-			expect(closers.filter((closer, index) => closers.indexOf(closer) !== index)).toEqual([]);
+			expect(
+				finalSentences.filter((sentence, index) => finalSentences.indexOf(sentence) !== index),
+			).toEqual([]);
 		},
 	);
 
@@ -104,6 +111,15 @@ describe("every reply in the catalog", () => {
 			"remark about the message itself",
 			/(?:hard|easy) to say|telling you|hearing me out|real thought/i,
 		],
+		[
+			"promised benefit",
+			/you(?:’ll)? get (?:my|better)|better (?:job|company|answers)|trust me to (?:reply|answer|pick up)|get back to you|not going anywhere|still here for|we’ll be fine|glad to help/i,
+		],
+		[
+			"invented circumstance",
+			/been a long day|in the middle of something|running low|worn out|out of (?:energy|steam)|not always (?:free|on my phone)|too quickly/i,
+		],
+		["awkward phrase", /just please|when it comes to|having my back/i],
 		["declaration of love", /love you|miss you/i],
 	])("has no %s", (_description, pattern) => {
 		expect(findReplies(pattern)).toEqual([]);
@@ -116,6 +132,10 @@ describe("every reply in the catalog", () => {
 
 	test.each([
 		["reason", /\b(?:because|since|due to|so that)\b/i],
+		[
+			"justifying sentence",
+			/too much|matters|isn’t (?:working|sitting)|can’t (?:always|keep up)|It’s not okay\.|done for the day/i,
+		],
 		["apology", /sorry|apolog|unfortunately|afraid|regret/i],
 		["question", /\?/],
 	])("in the cold tier has no %s", (_description, pattern) => {
@@ -139,10 +159,26 @@ describe("every reply in the catalog", () => {
 		expect(replies).toEqual([]);
 	});
 
-	test.each(CLOSED_INTENTS)("in the warm tier of %s invites nothing", (intent) => {
+	test.each(NO_INVITATION_INTENTS)("in the warm tier of %s invites nothing", (intent) => {
 		const invitation =
 			/\?|friend|let’s|let me know|keep in touch|talk|someday|maybe|for now|right now|\byet\b/i;
 		expect(findReplies(invitation, { intent, tier: "warm" })).toEqual([]);
+	});
+});
+
+describe("every reply for muting a chat", () => {
+	const details = extractDetails("I need to mute this chat", "leave_group");
+	const replies = RELATIONSHIPS.flatMap((relationship) =>
+		composeVariants({ intent: "leave_group", relationship, details }),
+	).flatMap(({ texts }) => texts);
+
+	test("names muting", () => {
+		expect(replies.filter((text) => !/\bmut(?:e|ed|ing)\b/.test(text))).toEqual([]);
+	});
+
+	test("has no farewell", () => {
+		const farewell = /leav|step|bow|without me|having me|the best|take care/i;
+		expect(replies.filter((text) => farewell.test(text))).toEqual([]);
 	});
 });
 

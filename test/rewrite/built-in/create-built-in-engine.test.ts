@@ -52,6 +52,6 @@ test("returns plain sentences without placeholders for any text", async () => {
 			const replies = await engine.rewrite(fragments.join(" "), { intent });
 			expect(Object.values(replies).join(" ")).toMatch(/^[\w $£€’.,:?-]+$/);
 		}),
-		{ numRuns: 500 },
+		{ seed: 7, numRuns: 500 },
 	);
 });

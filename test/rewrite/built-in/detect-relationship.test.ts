@@ -9,6 +9,12 @@ test.each([
 	["She wants more changes", "Client"],
 	["He's late again", "Sam (work)"],
 	["My wife is furious that he rang at midnight", "my boss"],
+	["I am so sick of my boss", null],
+	["furious with my boss", null],
+	["angry at my manager", null],
+	["tell my boss no", null],
+	["How do I say no to my supervisor", null],
+	["I've had it with the client", null],
 ])("%j with label %j is work", (text, label) => {
 	expect(detectRelationship({ text, label })).toBe("work");
 });
@@ -22,6 +28,8 @@ test.each([
 	["My sister rang while I was in a meeting", null],
 	["My boss heard the whole call", "Dad"],
 	["😤", null],
+	["She threatened to tell my boss", null],
+	["I'm furious with my sister, my boss heard everything", null],
 ])("%j with label %j is personal", (text, label) => {
 	expect(detectRelationship({ text, label })).toBe("personal");
 });

@@ -1,10 +1,5 @@
-import { composeReplies } from "@/src/rewrite/built-in/compose-replies";
 import { extractDetails } from "@/src/rewrite/built-in/extract-details";
-
-function composeColdReply(intent, text) {
-	const details = extractDetails(text, intent);
-	return composeReplies({ intent, relationship: "personal", details, variantIndex: 0 }).cold;
-}
+import { composeColdReply } from "./compose-cold-reply";
 
 describe("situations", () => {
 	test.each([
@@ -44,6 +39,7 @@ describe("situations", () => {
 		["stop_hurtful_comments", "he yelled at me", "yelling at me"],
 		["decline_topic", "stop asking when we're having kids", "having kids"],
 		["request_privacy", "he went through my phone", "go through my phone"],
+		["request_privacy", "My neighbour posted my photo", "post about me"],
 		["decline_mediation", "they make me pick sides", "take sides"],
 		["decline_extra_work", "Can you cover my shift Friday?? No Kevin.", "shift on Friday"],
 		["decline_favor", "Dana has me down for helping her move on Saturday", "move on Saturday"],

@@ -22,7 +22,9 @@ export const CANCEL_PLANS: CatalogEntry = {
 			slots: { withdrawal: "babysit {day}", empathy: "childcare is hard to find" },
 		},
 		{
-			cues: ["driv(?:e|ing) (?:her|him|them|you|person)|give \\w+ a (?:ride|lift)"],
+			cues: [
+				"driv(?:e|ing) (?:her|him|them|you|person)(?! crazy| mad| nuts| insane| up the wall| away)|give \\w+ a (?:ride|lift)",
+			],
 			slots: { withdrawal: "drive you {day}" },
 		},
 		{
@@ -50,7 +52,7 @@ export const CANCEL_PLANS: CatalogEntry = {
 			"I know you were counting on me, but I have to back out. I won’t be able to {withdrawal}.",
 			"I need to cancel, and I’m sorry for any hassle. I won’t be able to {withdrawal}.",
 			"I know this isn’t what we planned, but I can’t {withdrawal} after all. Sorry to switch things up.",
-			"I said yes too quickly, and that’s on me. I can’t {withdrawal} after all.",
+			"I’m going back on my yes, and that’s on me. I can’t {withdrawal} after all.",
 			"Sorry to change things on you. I won’t be able to {withdrawal}, so please don’t wait on me.",
 		],
 		warm: [

@@ -13,7 +13,7 @@ export const DECLINE_ADVICE: CatalogEntry = {
 	templates: {
 		cold: [
 			"I’m not looking for advice on {topic}.",
-			"When it comes to {topic}, it’s my call.",
+			"I make my own decisions about {topic}.",
 			"I don’t need any more opinions on {topic}.",
 			"I can make up my own mind about {topic}.",
 			"Please stop giving me advice about {topic}.",
@@ -34,12 +34,12 @@ export const DECLINE_ADVICE: CatalogEntry = {
 			"I can tell you’ve thought about it, and I know you mean well. I’m not looking for advice on {topic}, though. I just want you on my side.",
 			{
 				personal:
-					"I know it’s hard to watch me do things differently than you would. When it comes to {topic}, it’s my call. We can disagree and still be close.",
-				work: "I know it’s hard to watch me do things differently than you would. When it comes to {topic}, it’s my call. We can disagree and still work well together.",
+					"I know it’s hard to watch me do things differently than you would. I need to decide about {topic} for myself. We can disagree and still be close.",
+				work: "I know it’s hard to watch me do things differently than you would. I need to decide about {topic} for myself. We can disagree and still work well together.",
 			},
 			"Thank you for caring enough to have an opinion. I’ve heard it, and now I need to make my own choices about {topic}. Have a little faith in me.",
 			"I know {empathy}. The advice is starting to feel like pressure, though, so please let me make up my own mind about {topic}. I’ve got this.",
-			"I respect your experience, and I know {empathy}. When it comes to {topic}, I need to find my own way. Thanks for letting me.",
+			"I respect your experience, and I know {empathy}. I need to find my own way, without advice on {topic}. Thanks for trusting me.",
 			"I know {empathy}, and I don’t take that for granted. Please hold off on the advice about {topic}. Your support helps more than any tip could.",
 		],
 	},

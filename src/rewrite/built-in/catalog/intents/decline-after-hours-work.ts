@@ -15,7 +15,8 @@ export const DECLINE_AFTER_HOURS_WORK: CatalogEntry = {
 	situations: [
 		{
 			cues: [
-				"(?:off|out|home|in) sick|sick (?:day|leave)|(?:im|i am) (?:sick|ill)(?! of| and tired| to\\b)|(?:i have|ive got) (?:the flu|covid|a fever)",
+				"(?:im|i am|i was|ive been|i called|while)(?: \\w+)? (?:off|out|home|in) sick|(?:my|(?:im|i am) on|i took)(?: a)? sick (?:day|leave)",
+				"^(?:off sick|sick day)|(?:im|i am) (?:sick|ill)(?! of| and tired| to\\b)|(?:i have|ive got) (?:the flu|covid|a fever)",
 			],
 			exclusions: ["(?:someone|else|coworker|colleague)(?: \\w+){1,2} sick"],
 			slots: { period: "while I’m off sick", empathy: "it’s tough being a person short" },
@@ -79,11 +80,11 @@ export const DECLINE_AFTER_HOURS_WORK: CatalogEntry = {
 		],
 		warm: [
 			"I know {empathy}, and I see how hard you work. I won’t be working {period}, though. Thanks for letting me have that time.",
-			"I’m glad you feel you can rely on me. I’m not available {period}, though. Getting a real break helps me do a better job for you.",
-			"I know it’s easiest to ask while something’s on your mind. I do need to unplug {period}, so it’ll have to wait. Thanks for holding it for me.",
+			"I’m glad you feel you can rely on me. I’m not available {period}, though. A real break means a lot to me.",
+			"I know it’s easiest to ask while something’s on your mind. I do need to unplug {period}, so it’ll have to wait. Thanks for your patience.",
 			"I can see how much you’ve got on your plate, and I’m sorry to add to it. I can’t work {period}. I really appreciate you working around that.",
-			"I know {empathy}, and I don’t like leaving you stuck. I won’t be available {period}, but I’m glad to help when I’m at work.",
-			"I know you care about getting this right, and so do I. I still need to stay away from work {period}. Thanks for having my back on that.",
+			"I know {empathy}, and I don’t like leaving you stuck. I won’t be available {period}, and I appreciate you planning for that.",
+			"I know you care about getting this right, and so do I. I still need to stay away from work {period}. Thank you for respecting that time.",
 			"I know {empathy}, and I’m sorry if this makes things harder on your end. I won’t be working {period}. I really need the downtime.",
 		],
 	},

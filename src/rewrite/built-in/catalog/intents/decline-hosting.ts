@@ -3,6 +3,17 @@ import { END_OF_STAY_TEMPLATES, END_OF_VISIT_TEMPLATES } from "../lexicons/depar
 
 const GATHERINGS =
 	"christmas|thanksgiving|easter|passover|eid|diwali|the holidays|the party|game night|dinner";
+const SLEEPING_AREA =
+	"(?:couch|sofa|settee|futon|floor|basement|(?:spare|guest|living) (?:bed)?room)";
+const OWN_HOME = `(?:(?:my|our) (?:${SLEEPING_AREA}|house|home|place|flat|apartment)|mine|ours)`;
+/** A departure with another object ("leave her flat", "leave me alone") is not from the user's home. */
+const DEPARTURE_END = `(?= ?[.,!?\\n]| ?$| (?:now|already|yet|(?:of )?(?:here|${OWN_HOME}))\\b)`;
+const NEW_STAY_REQUESTS = [
+	"(?:wants?|asking|asked|asks|expects?|hoping|hopes|needs?) to (?:come|move in(?:to)?|crash|live with|sleep (?:on|in|at|here|over)|stay(?! longer| another| a couple| a few))",
+	`(?:wants?|expects?|expecting|needs?|ask\\w* (?:for|about|to use)|eyeing) (?:${OWN_HOME}|the ${SLEEPING_AREA})(?! back| to (?:my|our)sel)`,
+	"(?:can|could) (?:she|he|they) (?:stay|crash|move in)|(?:if|thinks?|assumes?) (?:she|he|they) (?:can|could) (?:crash|move in|stay(?! longer| forever))",
+	"(?:needs?|wants?|looking for) (?:a place|somewhere) to (?:stay|crash|sleep|live)",
+];
 const GATHERING_SLOTS = {
 	empathy: "getting everyone together takes work",
 	wish: "you find a good spot",
@@ -20,24 +31,34 @@ export const DECLINE_HOSTING: CatalogEntry = {
 				"(?:its|it is) (?:nearly |almost |past |gone |after )?(?:midnight|\\d{1,2}(?::\\d\\d)? ?[ap]m|(?:half|quarter) past)",
 				"(?:want|need) to go to (?:bed|sleep)|been here (?:for )?\\w+ hours",
 			],
-			exclusions: ["days|weeks?|months?|crash\\w*|to (?:stay|come)|mov(?:e|ed|ing)"],
+			exclusions: [
+				"days|weeks?|months?|crash\\w*|to (?:stay|come)|mov(?:e|ed|ing)",
+				"(?:text|call|ring|messag)\\w*(?: me)? (?:to|about|asking)|locked out",
+				...NEW_STAY_REQUESTS,
+			],
 			templates: END_OF_VISIT_TEMPLATES,
 		},
 		{
 			cues: [
-				"been (?:\\w+ (?:days|weeks?|months?) )?(?:here|staying|living (?:here|with|in my|on my)|crashing|sleeping (?:on|in)|(?:on|in|at) (?:my|our))",
-				"(?:week|month|day) (?:\\d+|two|three|four|five|six) of|(?:its|now) been (?:here )?\\w+ (?:weeks|months)(?! since)|overstay\\w*|outstay\\w*|(?:wont|will not|hasnt|havent|not|never) (?:leave|left|leaving)|still (?:here|(?:on|in) (?:my|our))",
-				"(?:needs?|has|have|time|them|him|her|you) to (?:leave|move out|go home|get out)|get (?:out of|off) my|turned into \\w+ (?:weeks|months)",
-				"(?:want|need) (?:him|her|them|you|person) (?:out|gone)|my (?:house|home|couch|sofa|space|apartment|flat) back",
+				`(?:been|still|(?:week|month|day) \\w+ of(?: \\w+){1,4})(?: \\w+ (?:days|weeks?|months?))?(?: staying| living| crashing| sleeping)? (?:here(?! before| once| twice)|(?:on|in|at) ${OWN_HOME})`,
+				"(?:been|still) (?:staying|living|crashing) with (?:me|us)|(?:overstay|outstay)\\w*(?! \\w+ (?:visa|lease))",
+				`(?:wont|will not|hasnt|havent|not|never) (?:leave|left|leaving)${DEPARTURE_END}`,
+				`(?:(?:needs?|time|(?:i|we)(?: \\w+)? (?:want|need) \\w+(?: \\w+)?) to) (?:leave|move out|go home|get out)${DEPARTURE_END}`,
+				`(?<!\\b(?:i|we)(?: \\w+){0,2} )(?:leave|(?:get|move) out of|get off) ${OWN_HOME}|(?:nights?|days|week|weeks|weekend) (?:has |have )?turned into \\w+ (?:weeks|months)`,
+				"(?<=^|[.,!?] |(?:i|we)(?: \\w+)? )(?:want|need) (?:him|her|them|you|person) (?:out|gone)",
+				`(?:${OWN_HOME}|my space) back`,
+				"(?:you|he|she|they) said(?: \\w+){1,3} (?:nights?|days|weeks?)[.,]?(?: and)? its been",
 			],
-			// These describe an earlier stay or a new request.
+			// These describe an earlier stay, a feared one or a new request.
 			exclusions: [
-				"last (?:time|year|visit|summer)|(?:wants?|asking|asked) to (?:come|move in|crash|stay (?!longer|another|a couple|a few))",
+				"last (?:time|year|visit|summer)",
+				"if (?:i|we) (?:let|say yes)|(?:hell|shell|theyll|will|would) never leave",
+				...NEW_STAY_REQUESTS,
 			],
 			templates: END_OF_STAY_TEMPLATES,
 		},
 		{
-			cues: ["mov(?:e|ing)(?: back)? in(?:to)?|live with (?:me|us)"],
+			cues: ["mov(?:e|ing)(?: back)? in(?:to)?(?! (?:an?|her|his|their)\\b)|live with (?:me|us)"],
 			slots: {
 				action: "have you move in",
 				empathy: "finding a home is stressful",

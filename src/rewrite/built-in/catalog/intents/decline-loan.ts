@@ -28,11 +28,16 @@ export const DECLINE_LOAN: CatalogEntry = {
 			slots: { ...SIGNATURE_SLOTS, action: "put this in my name" },
 		},
 		{ cues: ["guarantor"], slots: { ...SIGNATURE_SLOTS, action: "be your guarantor" } },
-		{ cues: ["invest(?:ing)?"], slots: { ...CONTRIBUTION_SLOTS, action: "put money into this" } },
+		{
+			cues: ["invest(?:ing)?(?!(?: \\w+)? (?:time|energy))"],
+			slots: { ...CONTRIBUTION_SLOTS, action: "put money into this" },
+		},
 		{
 			cues: [
 				"(?:chip|chipping|pitch|pitching) in|donat(?:e|ing|ions?)|contribut(?:e|ing)|go ?fund ?me|\\d+ each for",
 			],
+			// "Chip in" and "I hope it goes well" are too light for a death or an illness.
+			exclusions: ["funeral|memorial|died|cancer|kidney|hospital"],
 			slots: { ...CONTRIBUTION_SLOTS, action: "chip in" },
 		},
 		{

@@ -52,7 +52,7 @@ export const DECLINE_MEDIATION: CatalogEntry = {
 				work: "I get wanting someone in your corner. I’m not going to {action}, because I need to work well with everyone involved. That includes you.",
 			},
 			"I know it’s upsetting, and I’m glad you can talk to me. It’s too hard on me to {action}, so I’m stepping out. I hope things calm down soon.",
-			"I can see how much it’s getting to you, and I’m sorry. Please don’t ask me to {action}. I’m still here for other things.",
+			"I can see how much it’s getting to you, and I’m sorry. Please don’t ask me to {action}. I hope it gets easier soon.",
 			"Falling out with someone is miserable, and I’m sorry you’re dealing with it. I can’t {action}. I don’t want it spilling over onto us.",
 			"I know you’re hoping I can fix it, and I wish I could. I’m not going to {action}, but I’d love to see you work it out.",
 			"I know it might feel like I’m not backing you up, and I’m sorry for that. I just can’t {action}. I hope you can patch things up.",

@@ -4,13 +4,17 @@ export const DECLINE_ROMANTIC_INTEREST: CatalogEntry = {
 	slots: { refusal: "I’m not interested in anything romantic" },
 	situations: [
 		{
-			cues: ["back together|wants me back|take (?:him|her|you) back"],
+			cues: [
+				"(?:get|getting|be|us) back together(?! with (?!me\\b))",
+				"(?:wants me|take (?:him|her|you)) back(?! (?:to|at|in|on|for|home|there)\\b)",
+			],
 			slots: { refusal: "I don’t want to get back together" },
 		},
 		{
 			cues: [
-				"(?:one|our first|second|third|another) date(?! with (?:his|her|their) [a-z])|(?:two|three) dates",
+				"(?:(?<=(?:went on|been on|had|after|was) )one|our first|second|third|another) date(?! with (?:his|her|their) [a-z])|(?:two|three) dates",
 			],
+			exclusions: ["never (?:even )?(?:dated|(?:been|gone|went) (?:out|on a))"],
 			slots: { refusal: "I don’t want to go on another date" },
 		},
 		{

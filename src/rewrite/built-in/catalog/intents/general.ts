@@ -5,7 +5,7 @@ export const GENERAL: CatalogEntry = {
 		cold: [
 			"I need some time to think.",
 			"I’m taking a step back for now.",
-			"This isn’t sitting right with me. I need some time.",
+			"I need a little time.",
 			"Let’s leave this for now.",
 			"Please give me some time with this.",
 			"I need to think before I say anything.",
@@ -16,7 +16,7 @@ export const GENERAL: CatalogEntry = {
 			"Honestly, this isn’t sitting well with me. I’d like some time to think before we talk about it.",
 			"I don’t want to say something I don’t mean, so I’m taking a bit of time to clear my head.",
 			"I’m still working out how I feel about all this. Let’s give it a little time.",
-			"I’ve got a lot going through my head right now. I need a little while to sort it out.",
+			"I know you might want a response. I need a little while to sort out my thoughts.",
 			"We might be seeing this differently. I’m going to take a breather and think it over.",
 			"This is bothering me, and I don’t want to just react. I need a bit of time first.",
 		],

@@ -1,6 +1,12 @@
 import type { CatalogEntry } from "../catalog-entry";
 import { LATE_NIGHT } from "../lexicons/times";
 
+/** Refusing to hear about a named person is hurtful if that person is ill, dead or violent. */
+const CRISIS_CUES = [
+	"died|dying|death|passed away|funeral|grief|grieving|widow\\w*|cancer|dementia|hospi(?:tal|ce)",
+	"abus\\w+|violent|(?:hits?|beats?|hitting) (?:her|him|them|you)",
+];
+
 export const LIMIT_EMOTIONAL_SUPPORT: CatalogEntry = {
 	slots: {
 		action: "be the one you lean on for everything",
@@ -9,7 +15,10 @@ export const LIMIT_EMOTIONAL_SUPPORT: CatalogEntry = {
 	},
 	situations: [
 		{
-			cues: ["(?:about|over|through|since|with|of) (?:her|his|their|your) (ex|breakup|divorce)"],
+			cues: [
+				"(?:about|over|through|since|with|of) (?:her|his|their|your) (ex|breakup|divorce)(?! boss| manager| friend| best| roommate| co ?worker)",
+			],
+			exclusions: CRISIS_CUES,
 			slots: {
 				action: "keep talking about your {capture}",
 				conversations: "talking about your {capture}",
@@ -18,9 +27,10 @@ export const LIMIT_EMOTIONAL_SUPPORT: CatalogEntry = {
 		},
 		{
 			cues: [
-				"(?:her|his|their|your) (marriage|relationship)",
+				"(?:her|his|their|your) (marriage|relationship)(?! with| to\\b)",
 				"(?:about|(?:fights?|drama|problems) with) (?:her|his|their|your) (boyfriend|girlfriend|husband|wife|partner|family)",
 			],
+			exclusions: CRISIS_CUES,
 			slots: {
 				action: "be the one you talk to about your {capture}",
 				conversations: "talking about your {capture}",
@@ -60,7 +70,7 @@ export const LIMIT_EMOTIONAL_SUPPORT: CatalogEntry = {
 			"I get that you need to talk, but it’s more than I can handle. I can’t {action}.",
 			"I can tell things are hard. I need to step back from {conversations}, and I think someone else could help more.",
 			"I’m glad you trust me, but I need to cut back on {conversations}. It’s been wearing me out.",
-			"I can listen sometimes, but I can’t {action}. It’s too much for one person.",
+			"I know you need support, but I can’t {action}. It’s too much for one person.",
 			"I know this is weighing on you. I need a break from {conversations}, and I hope there’s someone else you can call.",
 			"I know it helps to get things off your chest. Sorry, I just can’t {action}.",
 		],
@@ -71,7 +81,7 @@ export const LIMIT_EMOTIONAL_SUPPORT: CatalogEntry = {
 				work: "I’m sorry things have been so hard. I can’t {action}, but I’m on your side, and I want you to have more people in your corner.",
 			},
 			"I know {empathy}, and I can see how much you’re carrying. I can’t {action}. I really hope things get lighter soon.",
-			"It means a lot that you open up to me. I’m running low myself and need a break from {conversations}. You deserve more help than I can give.",
+			"It means a lot that you open up to me. I do need a break from {conversations}. You deserve more help than I can give.",
 			"I know {empathy}, and you’re not a burden. I just can’t {action}. I’d feel better knowing you’re talking to other people too.",
 			"What you’re dealing with sounds exhausting, and I’m sorry you’re going through it. I can’t {action}, but I’m still rooting for you.",
 			"I know {empathy}, and I wish I could fix it for you. I need a break from {conversations}. I still care how you’re doing.",

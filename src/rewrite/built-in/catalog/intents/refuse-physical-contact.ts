@@ -9,7 +9,14 @@ export const REFUSE_PHYSICAL_CONTACT: CatalogEntry = {
 	},
 	situations: [
 		{
-			cues: ["sex|sleep with|intimacy|intimate|in the mood|nudes|further than \\w+"],
+			// "In the mood", "intimate" and "sleep with" also have nonsexual meanings, so none is a cue alone.
+			cues: [
+				"(?:have|having|for|into|no to|(?:want|expect|demand|initiat)\\w*|owe \\w+) sex(?! ed\\w*| advice| tips| jokes?| talk| life)",
+				"(?:for|send(?: him| her| them| you)?|wants?|demands?) nudes",
+				"(?:push|pressur)\\w*(?: me)? (?:for intimacy|(?:to be|into being) intimate)",
+				"(?:pressur\\w+ me|not ready) (?:to sleep|into sleeping) with (?:him|her|you)(?= (?:and|but|when|even|again)\\b|[.,!?]|$)",
+			],
+			exclusions: ["toddler|\\w+ year old|co ?sleep\\w*|nightmares"],
 			slots: {
 				action: { personal: "push me to be intimate", work: "push for anything physical" },
 				behavior: {
@@ -30,7 +37,9 @@ export const REFUSE_PHYSICAL_CONTACT: CatalogEntry = {
 			},
 		},
 		{
-			cues: ["(?:hug|kiss|touch|tickl|grab)\\w* (?:my|our|the) (baby|son|daughter|kids|toddler)"],
+			cues: [
+				"(?:hug|kiss|touch|tickl|grab)\\w* (?:my|our|the) (baby|son|daughter|kids|toddler)(?! (?:toys|clothes|stuff|things|food|monitor|from school))",
+			],
 			slots: {
 				action: "touch my {capture} without asking",
 				behavior: "touching my {capture} without asking",
@@ -47,7 +56,9 @@ export const REFUSE_PHYSICAL_CONTACT: CatalogEntry = {
 			},
 		},
 		{
-			cues: ["kiss(?:es|ed|ing)?"],
+			cues: [
+				"(?<!than )kiss(?:es|ed|ing)?(?! (?:my (?:ass|arse|butt)|ass|up|his|her|their|the (?:dog|cat))\\b)",
+			],
 			slots: { action: "kiss me", behavior: "trying to kiss me", contact: "being kissed" },
 		},
 		{
@@ -65,7 +76,7 @@ export const REFUSE_PHYSICAL_CONTACT: CatalogEntry = {
 			"Do not {action} again.",
 			"I need you to stop {behavior}.",
 			"I don’t want you to {action}.",
-			"Don’t {action}. It’s not okay.",
+			"From now on, don’t {action}.",
 		],
 		neutral: [
 			"I’m not comfortable with {contact}, however it’s meant. I need it to stop now.",

@@ -2,7 +2,8 @@ import type { CatalogEntry } from "../catalog-entry";
 
 const SNOOPING_VERBS =
 	"(?:(?:go|goes|going|went|gone|look\\w*|snoop\\w*|dig\\w*|rummag\\w+|scroll\\w*) (?:through|thru|in)|reads?|reading|check(?:s|ed|ing)?|open(?:s|ed|ing)?)";
-const POSTING_VERBS = "(?:post(?:s|ed|ing)?|upload(?:s|ed|ing)?)";
+const POSTING_VERBS =
+	"(?:(?<!\\b(?:my|our) )post(?:s|ed|ing)?(?! office| ?partum| ?natal| it notes?)|upload(?:s|ed|ing)?)";
 
 export const REQUEST_PRIVACY: CatalogEntry = {
 	slots: {
@@ -41,7 +42,9 @@ export const REQUEST_PRIVACY: CatalogEntry = {
 			},
 		},
 		{
-			cues: ["my location|track(?:s|ed|ing)? (?:me|my|where)|life ?360|air ?tag|location sharing"],
+			cues: [
+				"my location|track(?:s|ed|ing)? (?:me|my (?:phone|car|every move)|where)|life ?360|air ?tag|location sharing",
+			],
 			slots: {
 				request: "stop checking my location",
 				prohibition: "track where I am",
@@ -65,7 +68,7 @@ export const REQUEST_PRIVACY: CatalogEntry = {
 		},
 		{
 			cues: [
-				"gossip\\w*|blab\\w*|in confidence|my secrets?|spread(?:s|ing)?|now (?:every(?:one|body)|the (?:whole|entire) \\w+) knows",
+				"gossip\\w*|blab\\w*|in confidence|my secrets?|spread(?:s|ing)? (?:it|rumou?rs|my (?:business|news|private|personal))|now (?:every(?:one|body)|the (?:whole|entire) \\w+) knows",
 				"(?:told|tells|telling) (?:every(?:one|body)|people|(?:the|my|our) (?:whole|entire)|all (?:her|his|their|your|our|my)|half the)",
 				"(?:told|tells|telling) (?:her|his|their|your|my) \\w+ (?:about my|about our|that i|im|i was)",
 			],
@@ -111,7 +114,7 @@ export const REQUEST_PRIVACY: CatalogEntry = {
 			"I know {empathy}. I’m just not comfortable with it, so please {request}. I want to be able to trust you.",
 			"I don’t think you meant to upset me, and I know it might seem small. It’s a big deal to me, so please don’t {prohibition}.",
 			"I get that {empathy}. I still need you to {request}. I’d feel so much more at ease with you.",
-			"I know {empathy}, and I don’t want you to feel bad. Just please don’t {prohibition}. Trust between us means a lot to me.",
+			"I know {empathy}, and I don’t want you to feel bad. Please don’t {prohibition}, though. Trust between us means a lot to me.",
 			"I know you might not mind if it were you, and that’s fair. I’m more private than that, so please {request}. Thanks for being careful with that.",
 			"You probably didn’t realize how it would feel for me. Please don’t {prohibition}. I’d hate to have my guard up around you.",
 			{

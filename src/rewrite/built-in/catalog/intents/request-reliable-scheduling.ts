@@ -53,8 +53,8 @@ export const REQUEST_RELIABLE_SCHEDULING: CatalogEntry = {
 			"I need {need}.",
 			"From now on, please {request}.",
 			"I need you to {request}.",
-			"My time matters too. Please {request}.",
-			"This isn’t working for me. I need {need}.",
+			"I’m asking you to {request}.",
+			"I need {need} from now on.",
 			"Next time, please {request}.",
 		],
 		neutral: [
@@ -62,15 +62,15 @@ export const REQUEST_RELIABLE_SCHEDULING: CatalogEntry = {
 			"I plan my day around what we agree on, so please {request} from now on.",
 			"I get that things don’t always go to plan. I still need {need}, so let’s aim for that.",
 			"One thing for next time: please {request}. It makes my day a lot easier to plan.",
-			"I know you’ve got a lot going on. So do I, and I need {need}.",
+			"I know you’ve got a lot going on, but I do need {need}.",
 			"It’s hard to plan my day {problem}. From now on, please {request}.",
-			"I can be flexible now and then, but most of the time I need {need}.",
+			"It might not seem like a big deal, but I need {need}.",
 		],
 		warm: [
 			{
 				personal:
 					"I know {empathy}, and I don’t think you mean anything by it. Please {request}, though. Our time together matters to me.",
-				work: "I know {empathy}, and I don’t think you mean anything by it. Please {request}, though. It helps me do good work with you.",
+				work: "I know {empathy}, and I don’t think you mean anything by it. Please {request}, though. I value working with you.",
 			},
 			{
 				personal:

@@ -8,7 +8,7 @@ const DEBT_VERBS =
 
 const MONEY_EMPATHY = "money can get tight";
 const MONEY_CUES = [
-	"money|cash|savings|deposit|pay|pays|paid|paying|unpaid|repay|settle up|loan|venmo\\w*|owes?",
+	"money|cash|savings|deposit|(?:pay|pays|paid|paying)(?! attention)|unpaid|repay|settle up|loan|venmo\\w*|owes?(?! me (?:an? )?(?:apology|explanation|favou?r|shift))",
 	"rent|cent|penny|dime|dollars|bucks|quid|grand|(?<=[$£€])\\d+k?",
 ];
 const LOAN_CUES = [

@@ -30,17 +30,17 @@ export const REQUEST_TIME_ALONE: CatalogEntry = {
 		cold: [
 			"I need {duration} to myself {occasion}.",
 			"I’m taking {duration} for myself {occasion}.",
-			"I need some space. Please give me {duration} {occasion}.",
+			"I’m asking for {duration} to myself {occasion}.",
 			"Please give me {duration} alone {occasion}.",
 			"I need {duration} on my own {occasion}.",
 			"Please let me have {duration} to myself {occasion}.",
 			"I’m going to take {duration} alone {occasion}.",
 		],
 		neutral: [
-			"I’m running low and need {duration} on my own {occasion}. It’s just to recharge.",
+			"I know it might be unexpected, but I need {duration} on my own {occasion}. It’s just to recharge.",
 			"I know you’d like more time with me, but I need {duration} to myself {occasion}. It helps me reset.",
 			"If I seem quiet, I just need {duration} alone {occasion}. There’s nothing you need to fix.",
-			"I’m feeling a bit worn out, so I’m taking {duration} for myself {occasion}. No need to check on me.",
+			"Just so you know, I’m taking {duration} for myself {occasion}. No need to check on me.",
 			"Sorry if the timing’s not great, but I need {duration} by myself {occasion} to recharge.",
 			"I do better with a bit of quiet, so I’m taking {duration} alone {occasion}. Please don’t read into it.",
 			"I know you might want company, but I’m not up for it. I need {duration} to myself {occasion}.",
@@ -48,18 +48,18 @@ export const REQUEST_TIME_ALONE: CatalogEntry = {
 		warm: [
 			{
 				personal:
-					"I know it can be worrying when someone asks for space. I just need {duration} on my own {occasion}. You matter to me, and I’m not going anywhere.",
+					"I know it can be worrying when someone asks for space. I just need {duration} on my own {occasion}. You still matter to me.",
 				work: "I know it can be worrying when someone asks for space. I just need {duration} on my own {occasion}. I like working with you, and that’s not changing.",
 			},
 			{
 				personal:
-					"It means a lot that you want to be around me. I need {duration} to myself {occasion}, that’s all. I’m much better company afterwards.",
-				work: "It’s kind of you to check in on me. I need {duration} to myself {occasion}, that’s all. I’m much better company afterwards.",
+					"It means a lot that you want to be around me. I need {duration} to myself {occasion}, that’s all. Thank you for giving me that.",
+				work: "It’s kind of you to check in on me. I need {duration} to myself {occasion}, that’s all. Thank you for giving me that.",
 			},
 			"I know you like having me around, and I don’t want you to feel shut out. I need {duration} alone {occasion}. It’s only a breather.",
 			"I know you need less alone time than I do, and that’s okay. I need {duration} by myself {occasion}. It’s one of the kindest things you could give me.",
 			"I’m sorry if this stings, because I really do like your company. I just need {duration} to myself {occasion} to feel like me again.",
-			"I know it can be confusing when I go quiet, and I’m sorry. I’m running low and need {duration} on my own {occasion}. Thanks for letting me recharge.",
+			"I know it can be confusing when I go quiet, and I’m sorry. I just need {duration} on my own {occasion}. Thanks for letting me recharge.",
 			"I appreciate you, and I know you’d rather have me around. I need {duration} by myself {occasion}. Please don’t take it as me pulling away.",
 		],
 	},

@@ -11,7 +11,7 @@ export const REQUEST_VISIT_NOTICE: CatalogEntry = {
 		{
 			cues: [
 				"(?:lets?|letting) (?:her|him|them|your)sel(?:f|ves) in(?:to)?|(?:uses?|used|using) (?:her|his|their|your|the)(?: \\w+)? key|enter(?:s|ed|ing)?(?: in)? (?:my|our)",
-				"(?:spare|emergency) key",
+				"(?<!(?:wants?|for) (?:an?|my|the) )(?:spare|emergency) key",
 			],
 			slots: {
 				request: "ask before you let yourself in",
@@ -64,10 +64,10 @@ export const REQUEST_VISIT_NOTICE: CatalogEntry = {
 			{
 				personal:
 					"I know {empathy}. {problem} throw me off, though, so please {request}. I enjoy seeing you more when I’m ready.",
-				work: "I know {empathy}. {problem} throw me off, though, so please {request}. Then you get my full attention.",
+				work: "I know {empathy}. {problem} throw me off, though, so please {request}. I appreciate you checking first.",
 			},
 			"I’m glad you feel so comfortable with me. I still need you to {request}, every time. That little bit of warning means a lot.",
-			"I know {empathy}, and I don’t want you to feel unwelcome. Just please don’t {prohibition}. I’m better company with a heads-up.",
+			"I know {empathy}, and I don’t want you to feel unwelcome. Please don’t {prohibition}, though. A heads-up really helps.",
 			"I know it probably feels completely normal to you, and you don’t mean any harm. {problem} stress me out, though, so please {request}.",
 			"I know {empathy}, and I don’t hold that against you. I just need you to {request}. It helps me relax in my own space.",
 			"You probably didn’t know this bothers me, and that’s okay. Please don’t {prohibition}. I just like a moment to get ready for you.",

@@ -13,7 +13,7 @@ export const STOP_HURTFUL_COMMENTS: CatalogEntry = {
 	situations: [
 		{
 			cues: [
-				`${REMARK}(?<! and) my (weight|body|appearance|looks|accent|age|height|hair|skin|clothes|cooking|parenting|job|voice|house|home|teeth|nose|laugh|acne|driving|outfits?)(?!,? (?:and |or )?my)`,
+				`${REMARK}(?<! and| pull| pulling) my (weight|body|appearance|looks|accent|age|height|hair|skin|clothes|cooking|parenting|job|voice|house|home|teeth|nose|laugh|acne|driving|outfits?)(?! language|,? (?:and |or )?my)`,
 			],
 			slots: {
 				behavior: "making comments about my {capture}",
@@ -41,11 +41,15 @@ export const STOP_HURTFUL_COMMENTS: CatalogEntry = {
 			},
 		},
 		{
-			cues: ["(?:said|says|told me|tells me|telling me) i look(?:ed)?"],
+			cues: [
+				"(?:said|says|told me|tells me|telling me) i look(?:ed)?(?! (?:after|at|for|into|up|it up|down on)\\b)",
+			],
 			slots: { behavior: "commenting on how I look", remarks: "the comments about how I look" },
 		},
 		{
-			cues: ["(?:yell|scream|shout)(?:s|ed|ing)?|rais\\w+ (?:her|his|their|your) voice"],
+			cues: [
+				"(?<!(?:baby|babys|toddler|kids?|children)(?: is| are| was| were)? )(?:yell|scream|shout)(?:s|ed|ing)?(?! outs?\\b| (?:baby|toddler|kids?)| at (?:the|my|his|her|their)\\b)|rais\\w+ (?:her|his|their|your) voice",
+			],
 			slots: {
 				behavior: "yelling at me",
 				remarks: "the yelling",
@@ -87,7 +91,7 @@ export const STOP_HURTFUL_COMMENTS: CatalogEntry = {
 		cold: [
 			"Please stop {behavior}.",
 			"I need {remarks} to stop.",
-			"Stop {behavior}. It’s not okay.",
+			"Stop {behavior}, starting now.",
 			"I’m not okay with {remarks}. Please stop.",
 			"That’s enough. Stop {behavior}.",
 			"I won’t put up with {remarks} anymore.",
@@ -97,7 +101,7 @@ export const STOP_HURTFUL_COMMENTS: CatalogEntry = {
 			"However you mean it, I’m not okay with {remarks}. I need that to stop.",
 			"It might not seem like much to you, but it gets to me. Please stop {behavior}.",
 			"I don’t want to keep letting this slide. I need {remarks} to stop, starting now.",
-			"I’m happy to talk, but not like that. Please stop {behavior}, and we’ll be fine.",
+			"I’m happy to talk, but not like that. From now on, please stop {behavior}.",
 			{
 				personal:
 					"You might not realize how it comes across. I find {remarks} hurtful, so please stop.",
@@ -110,7 +114,7 @@ export const STOP_HURTFUL_COMMENTS: CatalogEntry = {
 			{
 				personal:
 					"I know {empathy}. It does hurt, though, and I need {remarks} to stop. I want to feel good around you.",
-				work: "I know {empathy}. It does bother me, though, and I need {remarks} to stop. I want to feel good around you.",
+				work: "I know {empathy}. It does bother me, though, and I need {remarks} to stop. I’d like us to get along.",
 			},
 			{
 				personal:

@@ -2,7 +2,12 @@ import type { Situation } from "../catalog-entry";
 
 /** Has its own templates, since thanks for an invitation and good wishes don't suit a funeral. */
 export const FUNERAL: Situation = {
-	cues: ["(funeral|memorial(?! day)|celebration of life|(?<=the )wake)"],
+	// "A funeral" is usually a comparison or the user's competing event.
+	cues: [
+		"(?<=\\b(?:the|his|her|their|\\w{2,}s) )(funeral|memorial(?= service| for| on| is| and| but| this| next| ?[.,!?]| ?$))(?! home| director)",
+		"(celebration of life|(?<=the )wake(?! of| up| ?board))",
+	],
+	exclusions: ["(?:its|thats) (?:his|her|their) funeral(?= ?[.,!]|$)"],
 	templates: {
 		cold: [
 			"I won’t be at the {capture}.",

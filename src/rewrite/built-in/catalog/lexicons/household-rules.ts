@@ -12,7 +12,7 @@ export const HOUSEHOLD_RULES: readonly Situation[] = [
 	{
 		cues: [
 			`(?:${TAKING_VERBS}|finish\\w*|hands off)(?: all| all of)? my(?: \\w+)? (?:${FOODS})`,
-			"(?<!(?:dog|puppy|cat) )(?:eats?|eating|ate)(?: up)?(?: all| all of)? my",
+			"(?<!(?:dog|puppy|cat) )(?:eats?|eating|ate)(?: up)?(?: all| all of)? my(?! (?:time|money|savings|data|day|evenings?|weekends?|words|head|soul)\\b)",
 		],
 		slots: {
 			request: "ask before you take my food",
@@ -73,7 +73,7 @@ export const HOUSEHOLD_RULES: readonly Situation[] = [
 	},
 	{
 		cues: [
-			"nois[ey]|loud(?:ly)?|blast\\w+(?: \\w+)? (?:music|tv)|blaring|full volume|bass|drums|drumming|stomping|(?:screaming|yelling|shouting) (?:until|till|all night)|bark(?:s|ed|ing)",
+			"nois[ey]|(?<!\\bout )loud(?:ly)?|blast\\w+(?: \\w+)? (?:music|tv)|blaring|full volume|bass|drums|drumming|stomping|(?:screaming|yelling|shouting) (?:until|till|all night)|bark(?:s|ed|ing)",
 		],
 		slots: {
 			request: "keep the noise down",
@@ -82,7 +82,10 @@ export const HOUSEHOLD_RULES: readonly Situation[] = [
 		},
 	},
 	{
-		cues: ["smok(?:es?|ed|ing)(?! alarm| detector)|weed"],
+		cues: [
+			"(?<!(?:up in|blowing) )smok(?:es?|ed|ing)(?! alarm| detector| salmon| cheese| ham| meat| paprika| hot| gun)|(?<=(?:of|like) )weed|weed smell",
+		],
+		exclusions: ["burn(?:s|t|ed|ing)|oven|toast|grill|bbq|barbecue|bonfire"],
 		slots: {
 			request: "take the smoking somewhere else",
 			rule: "smoke somewhere else",
@@ -163,7 +166,8 @@ export const HOUSEHOLD_RULES: readonly Situation[] = [
 	},
 	{
 		cues: [
-			"mess|messy|filthy?|pigsty|slob|dirty|crumbs|dishes|maid|clean(?:s|ing)? up|never cleans?|trash|rubbish|garbage|on the floor|hairs? in the (?:drain|sink|shower)|mou?ldy",
+			"(?<!(?:im|i am) a )mess(?! with| around| up)|messy|(?:filthy?|dirty)(?! looks?| jokes?| mouth)|pigsty|slob|crumbs|dishes|maid(?! of)",
+			"clean(?:s|ing)? up|never cleans?|(?<!(?:like|talks?|talking) )(?:trash|rubbish|garbage)(?! talk)|on the floor|hairs? in the (?:drain|sink|shower)|mou?ldy",
 		],
 		isFallback: true,
 		slots: {

@@ -4,9 +4,19 @@ const HAPPINESS_EMPATHY = "you want to see me happy";
 const HEALTH_EMPATHY = "you want me to be okay";
 const SUCCESS_EMPATHY = "you want me to do well";
 const CONVICTION_EMPATHY = "you feel strongly about it";
+const SECRECY_CUES = [
+	"(?:doesnt|does not|(?:they|you|\\w+s) (?:dont|do not))(?: even| yet)? know|(?:nobody|no one)(?: \\w+){0,2} knows",
+	"(?:havent|have not|not|never|ready to|want to) (?:told|tell|telling|announc\\w+)|no idea",
+	"secret\\w*|hiding|finds? out|suspects?|closeted|in the closet|not out|dont want(?: \\w+){1,2} (?:to know|knowing)",
+];
 
 function createTopic(topic: string, empathy: string, ...cues: Patterns): Situation {
 	return { cues, slots: { topic, empathy } };
+}
+
+/** For a topic that the reply would disclose by naming it, if the recipient doesn't know of it. */
+function createPrivateTopic(topic: string, empathy: string, ...cues: Patterns): Situation {
+	return { ...createTopic(topic, empathy, ...cues), exclusions: SECRECY_CUES };
 }
 
 /** Each topic is a noun phrase that can follow "talk about" and "advice on". */
@@ -23,40 +33,52 @@ export const TOPICS: readonly Situation[] = [
 		"my love life",
 		HAPPINESS_EMPATHY,
 		"my (?:love|dating) life|(?:still|being|im|i am) single|who i date",
-		"(?:seeing|dating) (?:anyone|someone)|(?:have|find|get) a (?:boyfriend|girlfriend|husband|wife|man)",
+		"dating (?:anyone|someone)|seeing anyone(?! about| for)|(?:have|find|get) a (?:boyfriend|girlfriend|husband|wife|man)",
 	),
 	createTopic(
 		"getting married",
 		HAPPINESS_EMPATHY,
-		"(?:get|getting|should be|not) (?:married|engaged)|(?:going to|will he) propose|settle down",
+		"(?:get|getting|should be|not) married|(?:get|getting) engaged|(?:going to|will he) propose(?! (?:an?|the|that)\\b)|(?:going to|ill|will i) settle down",
 	),
-	createTopic("the wedding", "you want the day to be special", "(?:my|our) (?:own )?wedding"),
-	createTopic(
+	createPrivateTopic(
+		"the wedding",
+		"you want the day to be special",
+		"(?:my|our) (?:own )?wedding",
+	),
+	createPrivateTopic(
 		"the {capture}",
 		"it’s on your mind",
 		"(?:my|our|the) (divorce|pregnancy|miscarriage|inheritance|lawsuit)",
 	),
-	createTopic("the breakup", HEALTH_EMPATHY, "(?:my|our|the) break ?up|we (?:broke|split) up"),
-	createTopic("my ex", HEALTH_EMPATHY, "(?<=(?:about|on|up|mentions|mentioning|with) )my ex"),
-	createTopic(
+	createPrivateTopic(
+		"the breakup",
+		HEALTH_EMPATHY,
+		"(?:my|our|the) break ?up|we (?:broke|split) up",
+	),
+	createPrivateTopic(
+		"my ex",
+		HEALTH_EMPATHY,
+		"(?<=(?:about|on|up|mentions|mentioning|with) )my ex(?! boss| manager| friend| roommate| co ?worker)",
+	),
+	createPrivateTopic(
 		"my {capture}",
 		"you probably mean well",
-		"my (marriage|relationship|sexuality|(?<=(?:about|on|with) my )body|hair|tattoos?|grades|age)",
+		"my (marriage|relationship(?! with| to\\b)|sexuality|(?<=(?:about|on|with) my )body(?! language| of)|hair|tattoos?|grades|age)",
 	),
 	createTopic(
 		"my weight",
 		HEALTH_EMPATHY,
-		"my weight|(?:lose|losing|lost|gained|gaining|put on) (?:some )?weight",
+		"(?<!(?:pull|pulling|carry|carrying|throw|throwing) )my weight(?! ?lifting| training)|(?:lose|losing|lost|gained|gaining|put on) (?:some )?weight",
 	),
 	createTopic(
 		"what I eat",
 		HEALTH_EMPATHY,
 		"my (?:diet|eating)|(?:what|how) (?:i|to) eat|(?:being|going|im) veg(?:an|etarian)|keto|carbs|calories|intermittent fasting",
 	),
-	createTopic(
+	createPrivateTopic(
 		"my health",
 		HEALTH_EMPATHY,
-		"my (?:mental )?(?:health|diagnosis|illness|meds|medication|treatment|surgery|medical \\w+)",
+		"my (?:mental )?(?:health|diagnosis|illness|meds|medication|treatment|surgery|medical \\w+)(?! insurance| of\\b)",
 		"my (?:anxiety|depression|adhd|migraines|diabetes|cancer|chronic \\w+)",
 	),
 	createTopic(
@@ -75,7 +97,7 @@ export const TOPICS: readonly Situation[] = [
 		SUCCESS_EMPATHY,
 		"my (?:own )?(?:finances|money|debts?|savings|spending)|how much (?:i|we) (?:paid|pay|spent|spend)",
 	),
-	createTopic(
+	createPrivateTopic(
 		"my job search",
 		SUCCESS_EMPATHY,
 		"(?:my|the) job (?:search|hunt)|job (?:listings|ads|postings)|(?:found|find) a job",
@@ -128,7 +150,7 @@ export const TOPICS: readonly Situation[] = [
 	createTopic(
 		"religion",
 		CONVICTION_EMPATHY,
-		"religion|my (?:faith|beliefs)|(?:go|going|back) to church|left the church",
+		"religion|my (?:faith(?! in (?!god))|beliefs)|(?:go|going|back) to church|left the church",
 	),
 	createTopic("those theories", CONVICTION_EMPATHY, "conspirac(?:y|ies)"),
 	createTopic("vaccines", CONVICTION_EMPATHY, "vaccines?|vaccinations?"),
