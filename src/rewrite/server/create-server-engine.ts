@@ -50,6 +50,8 @@ async function postJson(
 	}
 	const headers: Record<string, string> = { "Content-Type": "application/json" };
 	if (apiKey) headers.Authorization = `Bearer ${apiKey}`;
+	// On iOS, expo/fetch uses URLSessionConfiguration.default, whose URL cache is stored on disk.
+	if (process.env.EXPO_OS === "ios") headers["Cache-Control"] = "no-store";
 	try {
 		const response = await fetch(endpoint.url, {
 			method: "POST",
