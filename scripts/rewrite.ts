@@ -10,7 +10,6 @@ import {
 } from "@/src/domain/vent-input";
 import { createBuiltInEngine } from "@/src/rewrite/built-in/create-built-in-engine";
 import { type Engine, generateReplies } from "@/src/rewrite/generate-replies";
-import { parseJson } from "@/src/rewrite/parse-model-output";
 import { createServerEngine } from "@/src/rewrite/server/create-server-engine";
 import { getBuildServerConfig } from "@/src/rewrite/server/server-config";
 import { detectSafetyConcern } from "@/src/safety/detect-safety-concern";
@@ -50,8 +49,17 @@ function createEngine(engineId: string): Engine {
 	return { id: engineId, service: createServerEngine(config) };
 }
 
+/** Replaces the SyntaxError, whose message would quote the vent in line. */
+function parseJsonLine(line: string): unknown {
+	try {
+		return JSON.parse(line.trim());
+	} catch {
+		throw new Error("the value is not valid JSON");
+	}
+}
+
 function parseLine(line: string): AnonymizationInput {
-	const result = lineSchema.safeParse(parseJson(line.trim(), "the value"));
+	const result = lineSchema.safeParse(parseJsonLine(line));
 	if (!result.success)
 		throw new Error(result.error.issues.map((issue) => issue.message).join("; "));
 	const inputError = findVentInputError(result.data);

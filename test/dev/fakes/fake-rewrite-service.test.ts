@@ -32,6 +32,10 @@ test("mode fixed returns the same replies for different vents", async () => {
 	expect(await getReplies(service, "Stop calling me at night")).toEqual(await getReplies(service));
 });
 
+test("mode fixed has no straight apostrophe", async () => {
+	expect(JSON.stringify(await getReplies(createFake("fixed")))).not.toContain("'");
+});
+
 test.each(["composed", "fixed"])(
 	"mode %s echoes emails and phone numbers in every tier",
 	async (mode) => {
