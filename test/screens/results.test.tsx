@@ -12,7 +12,7 @@ import {
 } from "@/test/support/render-app";
 import { getVentField, openTab, submitVent, VENT_TEXT } from "./flows";
 
-const COLD_REPLY = "I'm not available for this.";
+const COLD_REPLY = "I’m not available for this.";
 const EDITED_REPLY = "No, and please don't ask again.";
 
 async function renderResults() {
