@@ -5,6 +5,7 @@ import type { ActionContext } from "@/src/actions/action-context";
 import { changeIntent, regenerateReplies, rewriteVent } from "@/src/actions/rewrite";
 import type { EngineId } from "@/src/domain/engine";
 import type { Intent } from "@/src/domain/intent";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/theme/motion";
 import { useActionContext } from "./action-context";
 import { useRequiredContext } from "./use-required-context";
 
@@ -33,15 +34,19 @@ export function useRewriteRequest(): RewriteRequestControls {
 	return useRequiredContext(RewriteRequestContext);
 }
 
-function runRequest(
+async function runRequest(
 	context: ActionContext,
 	request: RewriteRequest,
 	signal: AbortSignal,
 ): Promise<void> {
 	if (request.type === "change_intent")
 		return changeIntent(context, { intent: request.intent, signal });
-	const action = request.type === "rewrite" ? rewriteVent : regenerateReplies;
-	return action(context, { engineId: request.engineId, signal });
+	const options = { engineId: request.engineId, signal };
+	if (request.type === "rewrite") return rewriteVent(context, options);
+
+	await regenerateReplies(context, options);
+	// The built-in engine can finish between two taps, and the second would cost another rewrite.
+	await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
 }
 
 /** Holds the one request that Vent starts and Results shows, so that no route can start a rewrite. */

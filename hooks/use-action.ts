@@ -32,7 +32,7 @@ export function useAction<Input = void, Result = void>(
 	const context = useActionContext();
 	const queryClient = useQueryClient();
 	const showSnackbar = useShowSnackbar();
-	const isRunningRef = useRef(false);
+	const pendingCountRef = useRef(0);
 
 	const { mutate, reset, isPending, isSuccess, data, error } = useMutation({
 		mutationFn: (input: Input) => action(context, input),
@@ -41,14 +41,16 @@ export function useAction<Input = void, Result = void>(
 			if (!rendersError) showSnackbar({ message: getErrorMessage(actionError) });
 		},
 		async onSettled() {
-			await invalidateDatabaseQueries(queryClient);
-			isRunningRef.current = false;
+			pendingCountRef.current -= 1;
+			if (pendingCountRef.current === 0) await invalidateDatabaseQueries(queryClient);
 		},
 	});
 
 	function run(input: Input): void {
-		if (isRunningRef.current && !allowsOverlap) return;
-		isRunningRef.current = true;
+		// The ref covers taps before the next render, and isPending covers the refresh afterwards.
+		const isBusy = pendingCountRef.current > 0 || isPending;
+		if (isBusy && !allowsOverlap) return;
+		pendingCountRef.current += 1;
 		mutate(input);
 	}
 

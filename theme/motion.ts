@@ -7,3 +7,5 @@ export const MOTION = {
 	sheetSpring: { duration: 380, dampingRatio: 0.9, overshootClamping: true },
 	cardStaggerMs: 60,
 };
+
+export const DOUBLE_TAP_INTERVAL_MS = 350;

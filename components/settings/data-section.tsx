@@ -1,5 +1,6 @@
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
+import { BusyOverlay } from "@/components/ui/busy-overlay";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { ListGroup } from "@/components/ui/list-group";
 import { ButtonListRow } from "@/components/ui/list-row";
@@ -19,12 +20,13 @@ export function DataSection(): ReactNode {
 			<ListGroup>
 				<ButtonListRow
 					icon={Trash}
-					title={deletion.isPending ? "Deleting…" : "Delete all data"}
+					title="Delete all data"
 					color="error"
 					indicatorIcon={null}
 					onPress={() => setIsConfirming(true)}
 				/>
 			</ListGroup>
+			{deletion.isPending && <BusyOverlay message="Deleting everything…" />}
 			{isConfirming && (
 				<ConfirmDialog
 					title="Delete all data?"

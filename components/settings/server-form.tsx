@@ -27,7 +27,6 @@ export function ServerForm({ savedConfig }: { savedConfig: ServerConfig | null }
 	const [wasSubmitted, setWasSubmitted] = useState(false);
 	const connectionTest = useAction(testServerConnection, {
 		rendersError: true,
-		allowsOverlap: true,
 	});
 	const save = useAction(saveCustomServer, {
 		onSuccess() {
@@ -39,7 +38,7 @@ export function ServerForm({ savedConfig }: { savedConfig: ServerConfig | null }
 	const visibleErrors = wasSubmitted ? errors : {};
 
 	function changeValues(changes: Partial<ServerFormValues>): void {
-		connectionTest.reset();
+		if (!connectionTest.isPending) connectionTest.reset();
 		setValues({ ...values, ...changes });
 	}
 

@@ -9,6 +9,7 @@ import {
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useRequiredContext } from "@/contexts/use-required-context";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/theme/motion";
 
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -36,7 +37,19 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
 		setOverlayCount((count) => count + 1);
 		return () => setOverlayCount((count) => count - 1);
 	}, [setOverlayCount]);
-	return <Portal>{children}</Portal>;
+	const [isOpening, setIsOpening] = useState(true);
+	useEffect(() => {
+		const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_INTERVAL_MS);
+		return () => clearTimeout(timer);
+	}, []);
+
+	return (
+		<Portal>
+			{children}
+			{/* Absorbs the second tap of a double tap on the control that opened the overlay. */}
+			{isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+		</Portal>
+	);
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

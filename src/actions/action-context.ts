@@ -2,7 +2,7 @@ import pLimit, { type LimitFunction } from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type AppLock, createAppLock } from "@/src/app-lock/create-app-lock";
 import { selectDraft } from "@/src/database/draft-queries";
-import { type Database, openDatabase } from "@/src/database/open-database";
+import { type Database, type DatabaseTask, openDatabase } from "@/src/database/open-database";
 import { type DraftContent, getDraftContent } from "@/src/domain/draft";
 import type { Services } from "@/src/services/services";
 
@@ -21,8 +21,10 @@ export type ActionContext = Services & {
 	reminderStatusStore: StoreApi<ReminderStatus>;
 	/** Incremented by deleteAllData, so that work which began earlier can discard its result. */
 	deletionCount: number;
+	/** The newest unwritten edit of each text field. */
+	latestEdits: Map<string, DatabaseTask<void>>;
 	/** Each queue runs one task at a time, so that an older result never overwrites a newer one. */
-	queues: Record<"draft" | "entitlement" | "reminders", LimitFunction>;
+	queues: Record<"edits" | "entitlement" | "reminders", LimitFunction>;
 };
 
 export async function openActionContext(services: Services): Promise<ActionContext> {
@@ -38,7 +40,8 @@ export async function openActionContext(services: Services): Promise<ActionConte
 		draftStore: createStore(() => getDraftContent(draft)),
 		reminderStatusStore: createStore<ReminderStatus>(() => "scheduled"),
 		deletionCount: 0,
-		queues: { draft: pLimit(1), entitlement: pLimit(1), reminders: pLimit(1) },
+		latestEdits: new Map(),
+		queues: { edits: pLimit(1), entitlement: pLimit(1), reminders: pLimit(1) },
 	};
 }
 

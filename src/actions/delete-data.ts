@@ -21,7 +21,7 @@ export function deleteAllData(context: ActionContext): Promise<void> {
 	// Queued, so that a reconcileReminders in progress cannot schedule after cancelAll.
 	return context.queues.reminders(async () => {
 		// Queued, so that a pending updateDraft cannot store the deleted text again.
-		await context.queues.draft(async () => {
+		await context.queues.edits(async () => {
 			await context.database.write(deleteAllRows);
 			context.draftStore.setState(getDraftContent(EMPTY_DRAFT));
 		});

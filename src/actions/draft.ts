@@ -15,20 +15,17 @@ import {
 } from "@/src/domain/draft";
 import type { VentWithReplies } from "@/src/domain/vent";
 import type { ActionContext } from "./action-context";
+import { writeLatestEdit } from "./write-latest-edit";
 
 export type ClearedDraft = { draft: Draft; unsavedVent: VentWithReplies | null };
 
-/** Updates the composer at once and stores it. Changes made during a write share the next one. */
-export async function updateDraft(
-	{ database, draftStore, queues }: ActionContext,
-	changes: Partial<DraftContent>,
-): Promise<void> {
+/** Updates the composer at once and stores it. */
+export function updateDraft(context: ActionContext, changes: Partial<DraftContent>): Promise<void> {
+	const { draftStore } = context;
 	draftStore.setState(changes);
-	const content = draftStore.getState();
-	await queues.draft(async () => {
-		const isSuperseded = draftStore.getState() !== content;
-		if (!isSuperseded) await database.write((session) => upsertDraft(session, content));
-	});
+	return writeLatestEdit(context, "draft", (session) =>
+		upsertDraft(session, draftStore.getState()),
+	);
 }
 
 /** Runs a transaction that reads or changes the draft row, keeping it in step with draftStore. */
@@ -36,7 +33,7 @@ export function writeWithDraft<Result>(
 	{ database, draftStore, queues }: ActionContext,
 	task: (session: Session) => Promise<Result>,
 ): Promise<Result> {
-	return queues.draft(async () => {
+	return queues.edits(async () => {
 		const initialContent = draftStore.getState();
 		const { result, draft } = await database.write(async (session) => {
 			await upsertDraft(session, initialContent);

@@ -1,4 +1,5 @@
 import { resetDraftOfVent } from "@/src/database/draft-queries";
+import type { DatabaseTask } from "@/src/database/open-database";
 import {
 	deleteSealRow,
 	insertSeal,
@@ -23,6 +24,7 @@ import type { ActionContext } from "./action-context";
 import { writeWithDraft } from "./draft";
 import { isProUser } from "./plan";
 import { reconcileReminders, requestReminderPermissionOnce } from "./reminders";
+import { writeLatestEdit } from "./write-latest-edit";
 
 type SealRequest = {
 	/** Chosen by the caller, so that a repeated request creates one seal. */
@@ -88,18 +90,38 @@ export async function createSeal(
 	await reconcileReminders(context);
 }
 
-function applySealEvent(context: ActionContext, sealId: string, event: SealEvent): Promise<void> {
-	return context.database.write(async (session) => {
+function createTransitionTask(
+	context: ActionContext,
+	sealId: string,
+	event: SealEvent,
+): DatabaseTask<void> {
+	return async (session) => {
 		const seal = await selectSeal(session, sealId);
 		await updateSeal(session, transitionSeal(seal, event, context.getCurrentTime()));
-	});
+	};
+}
+
+/** Queued behind pending edits, which a final state would otherwise reject. */
+async function applySealEvent(
+	context: ActionContext,
+	sealId: string,
+	event: SealEvent,
+): Promise<void> {
+	await context.queues.edits(() =>
+		context.database.write(createTransitionTask(context, sealId, event)),
+	);
+	await reconcileReminders(context);
 }
 
 export function editHeldText(
 	context: ActionContext,
 	{ sealId, heldText }: { sealId: string; heldText: string },
 ): Promise<void> {
-	return applySealEvent(context, sealId, { type: "edit", heldText });
+	return writeLatestEdit(
+		context,
+		sealId,
+		createTransitionTask(context, sealId, { type: "edit", heldText }),
+	);
 }
 
 /** Snoozes by 24 hours, or until customRecallAt. */
@@ -112,17 +134,14 @@ export async function snoozeSeal(
 		? await validateCustomRecallTime(context, customRecallAt)
 		: getSnoozedRecallTime(new Date(seal.recallAt), context.getCurrentTime());
 	await applySealEvent(context, sealId, { type: "snooze", recallAt });
-	await reconcileReminders(context);
 }
 
 export async function markSealSent(context: ActionContext, sealId: string): Promise<void> {
 	await applySealEvent(context, sealId, { type: "mark_sent" });
-	await reconcileReminders(context);
 }
 
 export async function releaseSeal(context: ActionContext, sealId: string): Promise<void> {
 	await applySealEvent(context, sealId, { type: "release" });
-	await reconcileReminders(context);
 }
 
 /** Keeps the vent and its replies. */

@@ -9,6 +9,7 @@ import {
 import type { ActionContext } from "./action-context";
 import { writeWithDraft } from "./draft";
 import { reconcileReminders } from "./reminders";
+import { writeLatestEdit } from "./write-latest-edit";
 
 /** Adds the vent to history and keeps the draft. */
 export function saveVentKeepingDraft(context: ActionContext, ventId: string): Promise<void> {
@@ -30,7 +31,7 @@ export function editReply(
 	context: ActionContext,
 	{ replyId, text }: { replyId: string; text: string },
 ): Promise<void> {
-	return context.database.write(async (session) => {
+	return writeLatestEdit(context, replyId, async (session) => {
 		const reply = await selectReply(session, replyId);
 		await updateEditedText(session, reply, text === reply.text ? null : text);
 		await markVentSaved(session, reply.ventId, context.getCurrentTime());

@@ -12,7 +12,7 @@ const PAGE_CACHE_KIB = 32_000;
 /** Queries always return row arrays: drizzle's single-row get() is not supported. */
 export type Session = SqliteRemoteDatabase;
 
-type DatabaseTask<Result> = (session: Session) => Promise<Result>;
+export type DatabaseTask<Result> = (session: Session) => Promise<Result>;
 
 /** Tasks run one at a time, in call order. A task must not call read or write itself. */
 export interface Database {

@@ -18,6 +18,7 @@ import {
 	insertVents,
 	rewriteText,
 	sealNewVent,
+	selectAllRecords,
 	VENT_TEXT,
 } from "./test-app";
 
@@ -118,4 +119,13 @@ test.each([
 	["markSealSent", () => markSealSent(app.context, "unknown")],
 ])("%s rejects an unknown id", async (_name, action) => {
 	await expect(action()).rejects.toMatchObject({ kind: "not_found" });
+});
+
+test("the last of many quick edits is stored before the seal is marked sent", async () => {
+	const { sealId } = await sealNewVent();
+	const edits = ["N", "No", "No."].map((heldText) =>
+		editHeldText(app.context, { sealId, heldText }),
+	);
+	await Promise.all([...edits, markSealSent(app.context, sealId)]);
+	expect((await selectAllRecords()).seals).toMatchObject([{ heldText: "No.", state: "sent" }]);
 });

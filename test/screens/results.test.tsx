@@ -10,10 +10,16 @@ import {
 	queryButton,
 	renderApp,
 } from "@/test/support/render-app";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/theme/motion";
 import { getVentField, openTab, submitVent, VENT_TEXT } from "./flows";
 
 const COLD_REPLY = "I’m not available for this.";
 const EDITED_REPLY = "No, and please don't ask again.";
+
+async function regenerateReplies() {
+	await pressButton("Regenerate");
+	await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+}
 
 async function renderResults() {
 	const app = await renderApp({ fakeState: { rewriteMode: "fixed" } });
@@ -76,9 +82,17 @@ test("Done returns to an empty composer", async () => {
 	expect(getVentField()).toHaveDisplayValue("");
 });
 
-test("Regenerate shows the new generation", async () => {
+test("a second tap just after a fast Regenerate costs no further rewrite", async () => {
 	await renderResults();
 	await pressButton("Regenerate");
+	await advanceTime(200);
+	await regenerateReplies();
+	expect(screen.getByText(/3 left today/)).toBeOnTheScreen();
+});
+
+test("Regenerate shows the new generation", async () => {
+	await renderResults();
+	await regenerateReplies();
 	expect(screen.getByLabelText("Set 2 of 2")).toBeOnTheScreen();
 	expect(getButton("Later replies")).toBeDisabled();
 });
@@ -86,7 +100,7 @@ test("Regenerate shows the new generation", async () => {
 test("the pager returns to an earlier generation with its edits", async () => {
 	await renderResults();
 	await editColdReply(EDITED_REPLY);
-	await pressButton("Regenerate");
+	await regenerateReplies();
 	await pressButton("Earlier replies");
 	expect(screen.getByText(EDITED_REPLY)).toBeOnTheScreen();
 });

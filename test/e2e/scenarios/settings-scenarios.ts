@@ -39,6 +39,12 @@ function stallFileReading(page) {
 	});
 }
 
+function stallDatabase(page) {
+	return page.evaluate(() => {
+		Worker.prototype.postMessage = () => {};
+	});
+}
+
 const tab = "Settings";
 
 export const SETTINGS_SCENARIOS = {
@@ -94,6 +100,11 @@ export const SETTINGS_SCENARIOS = {
 	"settings-pro": { tab, fakes: { entitlementMode: "pro" }, expected: "Leeway Pro" },
 	"settings-appearance": { tab, steps: [/^Appearance/], expected: "Light" },
 	"settings-delete-all": { tab, steps: ["Delete all data"], expected: "Delete all data?" },
+	"settings-deleting": {
+		tab,
+		steps: ["Delete all data", stallDatabase, "Delete all"],
+		expected: "Deleting everything…",
+	},
 	"settings-engine": {
 		tab,
 		launch: { hasDefaultServer: true },
