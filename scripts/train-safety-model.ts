@@ -6,15 +6,22 @@ import { splitIntoWindows } from "@/src/safety/classifier/split-into-windows";
 import { matchSafetyPhrase } from "@/src/safety/phrases/match-safety-phrase";
 import { readTrainingVents } from "./training/labelled-vents";
 import { readSafetyVents, type SafetyVent } from "./training/safety/safety-vents";
-import { trainLinearModel } from "./training/train-linear-model";
+import { type TrainingOptions, trainLinearModel } from "./training/train-linear-model";
 
 type ScoredVent = SafetyVent & { probability: number };
 
 const OUTPUT_PATH = "src/safety/classifier/safety-model.generated.json";
-const MAX_FEATURE_COUNT = 8000;
+const TRAINING_OPTIONS: TrainingOptions = {
+	maxFeatureCount: 16_000,
+	scoreFeature: (weights) => Math.max(...weights),
+	epochCount: 8,
+	initialLearningRate: 2,
+	// Dropout hides the context that marks an alarming word as figurative.
+	dropoutRate: 0,
+};
 const FOLD_COUNT = 3;
-/** Leaves a margin under the limit of 5%. */
-const TARGET_FALSE_POSITIVE_RATE = 0.045;
+/** Half the limit of 5%, since most training negatives are easier than hyperbole or long posts. */
+const TARGET_FALSE_POSITIVE_RATE = 0.025;
 const MAX_CONTEXT_LENGTH = 140;
 
 const safetyVents = ["self-harm", "abuse", "no-concern"].flatMap((name) =>
@@ -35,7 +42,7 @@ function trainModel(excludedFold: number | null): LinearModel {
 	return trainLinearModel(
 		SAFETY_CLASSIFIER_DEFINITION,
 		vents.map(({ text, concern }) => ({ text, classNames: [concern ?? "none"] })),
-		MAX_FEATURE_COUNT,
+		TRAINING_OPTIONS,
 	);
 }
 

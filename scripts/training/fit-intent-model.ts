@@ -6,10 +6,17 @@ import {
 } from "@/src/rewrite/intent-ranking/intent-classifier-definition";
 import { INTENT_CUES } from "@/src/rewrite/intent-ranking/intent-cues";
 import type { LabelledVent } from "./labelled-vents";
-import { type TrainingExample, trainLinearModel } from "./train-linear-model";
+import { type TrainingExample, type TrainingOptions, trainLinearModel } from "./train-linear-model";
 
-/** Each feature adds about 36 bytes to the bundle. */
-const MAX_FEATURE_COUNT = 10_000;
+const TRAINING_OPTIONS: TrainingOptions = {
+	// Each feature adds about 37 bytes to the bundle.
+	maxFeatureCount: 15_000,
+	// meanMagnitude favors content words, which generalize across writing styles.
+	scoreFeature: (weights, meanMagnitude) => Math.hypot(...weights) * meanMagnitude,
+	epochCount: 20,
+	initialLearningRate: 0.1,
+	dropoutRate: 0.5,
+};
 
 export function fitIntentModel(vents: LabelledVent[]): LinearModel {
 	const ventExamples = vents.map((vent) => ({
@@ -17,7 +24,7 @@ export function fitIntentModel(vents: LabelledVent[]): LinearModel {
 		classNames: vent.intents,
 	}));
 	const examples = [...ventExamples, ...INTENTS.flatMap(listCueExamples)];
-	return trainLinearModel(INTENT_CLASSIFIER_DEFINITION, examples, MAX_FEATURE_COUNT);
+	return trainLinearModel(INTENT_CLASSIFIER_DEFINITION, examples, TRAINING_OPTIONS);
 }
 
 /** Each cue phrase is also an example, which improves the ranking of very short vents. */

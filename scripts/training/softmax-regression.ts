@@ -6,20 +6,39 @@ export type Sample = {
 	targetProbabilities: number[];
 };
 
-const EPOCH_COUNT = 8;
-const INITIAL_LEARNING_RATE = 1;
+export type RegressionOptions = {
+	epochCount: number;
+	/** Decays linearly to 0. */
+	initialLearningRate: number;
+	/** The probability that a gradient step ignores a feature. */
+	dropoutRate: number;
+};
 
-/**
- * Minimizes cross-entropy by stochastic gradient descent, updating the weights in place. The small
- * EPOCH_COUNT is the only regularization.
- */
-export function fitSoftmaxRegression(samples: Sample[]): void {
+/** Minimizes cross-entropy by stochastic gradient descent, updating the weights in place. */
+export function fitSoftmaxRegression(
+	samples: Sample[],
+	{ epochCount, initialLearningRate, dropoutRate }: RegressionOptions,
+): void {
 	const getRandom = createSeededRandom();
-	const epochs = Array.from({ length: EPOCH_COUNT }, () => shuffleSamples(samples, getRandom));
+	const epochs = Array.from({ length: epochCount }, () => shuffleSamples(samples, getRandom));
 	const steps = epochs.flat();
 	for (const [stepIndex, sample] of steps.entries()) {
-		applyGradientStep(sample, INITIAL_LEARNING_RATE * (1 - stepIndex / steps.length));
+		const learningRate = initialLearningRate * (1 - stepIndex / steps.length);
+		applyGradientStep(applyDropout(sample, dropoutRate, getRandom), learningRate);
 	}
+}
+
+function applyDropout(
+	{ features, targetProbabilities }: Sample,
+	dropoutRate: number,
+	getRandom: () => number,
+): Sample {
+	return {
+		features: features
+			.filter(() => getRandom() >= dropoutRate)
+			.map(({ weights, value }) => ({ weights, value: value / (1 - dropoutRate) })),
+		targetProbabilities,
+	};
 }
 
 function applyGradientStep({ features, targetProbabilities }: Sample, learningRate: number): void {

@@ -1,47 +1,57 @@
-import { countOccurrences } from "@/src/classification/count-occurrences";
-import { extractFeatures, type Feature } from "@/src/classification/extract-features";
+import { BIAS_FEATURE, extractFeatures, type Feature } from "@/src/classification/extract-features";
 import { createConceptMatcher } from "@/src/classification/lexicon";
 import type { ClassifierDefinition, LinearModel } from "@/src/classification/text-classifier";
 import { addNaiveBayesWeights } from "./naive-bayes";
 import { quantizeMatrix } from "./quantize-matrix";
-import { fitSoftmaxRegression } from "./softmax-regression";
+import { fitSoftmaxRegression, type RegressionOptions } from "./softmax-regression";
 
 /** classNames lists every acceptable class of text. */
 export type TrainingExample<ClassName extends string> = { text: string; classNames: ClassName[] };
 
+export type TrainingOptions = RegressionOptions & {
+	maxFeatureCount: number;
+	/** Ranks features for selection. meanMagnitude is the mean absolute value where one occurs. */
+	scoreFeature: (weights: Float64Array, meanMagnitude: number) => number;
+};
+
 type EncodedExample = { features: Feature[]; targetProbabilities: number[] };
 
-/** Deterministic. Fits all recurring features, then refits the maxFeatureCount largest ones. */
+/** Deterministic. Fits all recurring features, then refits the maxFeatureCount best ones. */
 export function trainLinearModel<ClassName extends string>(
-	{ classNames, lexicon }: ClassifierDefinition<ClassName>,
+	{ classNames, lexicon, conceptScale }: ClassifierDefinition<ClassName>,
 	examples: TrainingExample<ClassName>[],
-	maxFeatureCount: number,
+	options: TrainingOptions,
 ): LinearModel {
 	const matchConcepts = createConceptMatcher(lexicon);
 	const encodedExamples = examples.map((example) => ({
-		features: extractFeatures(example.text, matchConcepts),
+		features: extractFeatures(example.text, matchConcepts, conceptScale),
 		targetProbabilities: classNames.map((className) =>
 			example.classNames.includes(className) ? 1 / example.classNames.length : 0,
 		),
 	}));
-	const candidateWeights = fitWeights(encodedExamples, selectRecurringFeatures(encodedExamples));
-	const selectedNames = selectLargestFeatures(candidateWeights, maxFeatureCount);
-	const weightsByFeature = fitWeights(encodedExamples, selectedNames);
+	const selectedNames = selectFeatures(encodedExamples, options);
+	const weightsByFeature = fitWeights(encodedExamples, selectedNames, options);
 	return {
 		featureNames: [...weightsByFeature.keys()].join("\n"),
 		weights: quantizeMatrix([...weightsByFeature.values()].map((weights) => [...weights])),
 	};
 }
 
-function selectRecurringFeatures(examples: EncodedExample[]): Set<string> {
-	const names = examples.flatMap(({ features }) => features.map(({ name }) => name));
-	const entries = [...countOccurrences(names)].filter(([, count]) => count > 1);
-	return new Set(entries.map(([name]) => name));
+/** Returns the mean absolute value of each feature that occurs in more than one example. */
+function computeMeanMagnitudes(examples: EncodedExample[]): Map<string, number> {
+	const totalsByFeature = new Map<string, { sum: number; count: number }>();
+	for (const { name, value } of examples.flatMap(({ features }) => features)) {
+		const { sum, count } = totalsByFeature.get(name) ?? { sum: 0, count: 0 };
+		totalsByFeature.set(name, { sum: sum + Math.abs(value), count: count + 1 });
+	}
+	const recurringTotals = [...totalsByFeature].filter(([, { count }]) => count > 1);
+	return new Map(recurringTotals.map(([name, { sum, count }]) => [name, sum / count]));
 }
 
 function fitWeights(
 	examples: EncodedExample[],
 	featureNames: Set<string>,
+	options: RegressionOptions,
 ): Map<string, Float64Array> {
 	const weightsByFeature = new Map<string, Float64Array>();
 	const samples = examples.map(({ features, targetProbabilities }) => ({
@@ -54,18 +64,21 @@ function fitWeights(
 			}),
 		targetProbabilities,
 	}));
-	fitSoftmaxRegression(samples);
+	fitSoftmaxRegression(samples, options);
 	addNaiveBayesWeights(samples);
 	return weightsByFeature;
 }
 
-function selectLargestFeatures(
-	weightsByFeature: Map<string, Float64Array>,
-	count: number,
-): Set<string> {
-	const names = [...weightsByFeature]
-		.map(([name, weights]) => ({ name, norm: Math.hypot(...weights) }))
-		.sort((first, second) => second.norm - first.norm)
+function selectFeatures(examples: EncodedExample[], options: TrainingOptions): Set<string> {
+	const magnitudeByFeature = computeMeanMagnitudes(examples);
+	const names = [...fitWeights(examples, new Set(magnitudeByFeature.keys()), options)]
+		.filter(([name]) => name !== BIAS_FEATURE.name)
+		.map(([name, weights]) => ({
+			name,
+			score: options.scoreFeature(weights, magnitudeByFeature.get(name) ?? 0),
+		}))
+		.sort((first, second) => second.score - first.score)
 		.map(({ name }) => name);
-	return new Set(names.slice(0, count));
+	// The bias is always selected, since it alone ranks a text that has no known word.
+	return new Set([BIAS_FEATURE.name, ...names.slice(0, options.maxFeatureCount - 1)]);
 }

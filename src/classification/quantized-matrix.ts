@@ -17,6 +17,21 @@ export function readMatrixRow(matrix: QuantizedMatrix, rowIndex: number): number
 	return row;
 }
 
+/** Adds factor * the row at rowIndex to target, in place, without allocating the row. */
+export function addMatrixRow(
+	target: number[],
+	matrix: QuantizedMatrix,
+	{ rowIndex, factor }: { rowIndex: number; factor: number },
+): void {
+	const { columnCount, scale, values } = matrix;
+	const offset = rowIndex * columnCount;
+	const step = factor * scale;
+	for (let index = 0; index < columnCount; index++) {
+		target[index] =
+			(target[index] ?? 0) + (values.charCodeAt(offset + index) - ZERO_CHAR_CODE) * step;
+	}
+}
+
 /** Maps each key of a newline-separated list to its row index. */
 export function indexRowKeys(keys: string): Map<string, number> {
 	const rowIndexByKey = new Map<string, number>();

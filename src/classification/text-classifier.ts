@@ -1,12 +1,14 @@
 import { extractFeatures } from "./extract-features";
 import { createConceptMatcher, type Lexicon } from "./lexicon";
-import { indexRowKeys, type QuantizedMatrix, readMatrixRow } from "./quantized-matrix";
-import { addScaledVector, computeSoftmax } from "./vector-math";
+import { addMatrixRow, indexRowKeys, type QuantizedMatrix } from "./quantized-matrix";
+import { computeSoftmax } from "./vector-math";
 
-/** What training and inference share. A change to either field requires retraining. */
+/** What training and inference share. A change to any field requires retraining. */
 export type ClassifierDefinition<ClassName extends string> = {
 	classNames: readonly ClassName[];
 	lexicon: Lexicon;
+	/** The scale of the lexicon's features, relative to the stem features. */
+	conceptScale: number;
 };
 
 /** weights has a row for each line of featureNames and a column for each class. */
@@ -19,7 +21,7 @@ export type TextClassifier<ClassName extends string> = (text: string) => Predict
 
 /** Indexes the model and the lexicon, so call it once and on first use. */
 export function createTextClassifier<ClassName extends string>(
-	{ classNames, lexicon }: ClassifierDefinition<ClassName>,
+	{ classNames, lexicon, conceptScale }: ClassifierDefinition<ClassName>,
 	model: LinearModel,
 ): TextClassifier<ClassName> {
 	const matchConcepts = createConceptMatcher(lexicon);
@@ -27,10 +29,10 @@ export function createTextClassifier<ClassName extends string>(
 
 	return (text) => {
 		const logits = classNames.map(() => 0);
-		for (const { name, value } of extractFeatures(text, matchConcepts)) {
+		for (const { name, value } of extractFeatures(text, matchConcepts, conceptScale)) {
 			const rowIndex = rowIndexByFeature.get(name);
 			if (rowIndex === undefined) continue;
-			addScaledVector(logits, readMatrixRow(model.weights, rowIndex), value);
+			addMatrixRow(logits, model.weights, { rowIndex, factor: value });
 		}
 		const probabilities = computeSoftmax(logits);
 		return classNames

@@ -3,6 +3,8 @@ import { INFORMAL_SPELLINGS } from "./informal-spellings";
 
 const SENTENCE_BOUNDARY = /[.!?]+(?:\s|$)|\n/;
 const TOKEN = /[a-z]+(?:'[a-z]+)?|\d+(?:[.,:]\d+)*|\p{Sc}/gu;
+const LETTER = /[a-z]/;
+const DIGIT = /\d/;
 const ELONGATED_LETTER = /([a-z])\1{2,}/g;
 const CONTRACTION = /^([a-z]+?)(n't|'[a-z]+)$/;
 const INFLECTION = /(?<=[a-z]{3})(?:ing|(?<!e)ed|(?<![su])s)$/;
@@ -10,7 +12,10 @@ const FINAL_E = /(?<=[a-z]{3})e$/;
 const DOUBLED_FINAL_LETTER = /(?<=[a-z]{2}([a-z]))\1$/;
 const FINAL_I = /(?<=[a-z]{2})i$/;
 
-/** Words that the suffix rules would miss, or merge with an unrelated word ("note" and "not"). */
+/**
+ * Words that the suffix rules would miss ("told"), or merge with a word that means something else:
+ * "note" and "not", or "borrowed" (a debt) and "borrow" (a request).
+ */
 const IRREGULAR_STEMS = new Map([
 	["note", "note"],
 	["notes", "note"],
@@ -30,6 +35,35 @@ const IRREGULAR_STEMS = new Map([
 	["using", "use"],
 	["used", "use"],
 	["owed", "owe"],
+	["borrowed", "borrowed"],
+	["loaned", "loaned"],
+	["went", "go"],
+	["told", "tell"],
+	["took", "tak"],
+	["taken", "tak"],
+	["gave", "giv"],
+	["given", "giv"],
+	["came", "com"],
+	["ate", "eat"],
+	["eaten", "eat"],
+	["wore", "wear"],
+	["stole", "steal"],
+	["stolen", "steal"],
+	["drank", "drink"],
+	["drove", "driv"],
+	["brought", "bring"],
+	["bought", "buy"],
+	["kept", "keep"],
+	["made", "mak"],
+	["sent", "send"],
+	["spent", "spend"],
+	["felt", "feel"],
+	["slept", "sleep"],
+	["spoke", "speak"],
+	["children", "kid"],
+	["child", "kid"],
+	["mother", "mom"],
+	["father", "dad"],
 ]);
 
 const WORD_BY_CONTRACTION_SUFFIX = new Map([
@@ -77,13 +111,14 @@ export function stemWord(word: string): string {
 	);
 }
 
-function expandToken(token: string): string[] {
-	if (/\d/.test(token)) return ["0"];
-	if (!/[a-z]/.test(token)) return ["$"];
+/** Returns the standard words for one lowercase token: "don't" gives "do" and "not". */
+export function expandToken(token: string): string[] {
+	if (!LETTER.test(token)) return [DIGIT.test(token) ? "0" : "$"];
 	return WORDS_BY_INFORMAL_SPELLING.get(token) ?? expandContraction(token);
 }
 
 function expandContraction(token: string): string[] {
+	if (!token.includes("'")) return [token];
 	const [, baseWord = token, suffix = ""] = CONTRACTION.exec(token) ?? [];
 	const suffixWord = WORD_BY_CONTRACTION_SUFFIX.get(suffix);
 	return suffixWord ? [baseWord, suffixWord] : [baseWord];

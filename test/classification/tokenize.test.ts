@@ -23,6 +23,7 @@ describe("stemWord", () => {
 		["reply", "replies"],
 		["boss", "bosses"],
 		["owe", "owed"],
+		["take", "took"],
 	])("gives %s and %s one stem", (word, inflection) => {
 		expect(stemWord(inflection)).toBe(stemWord(word));
 	});
@@ -30,6 +31,7 @@ describe("stemWord", () => {
 	test.each([
 		["note", "not"],
 		["evening", "even"],
+		["borrowed", "borrow"],
 	])("gives %s and %s different stems", (word, unrelatedWord) => {
 		expect(stemWord(word)).not.toBe(stemWord(unrelatedWord));
 	});

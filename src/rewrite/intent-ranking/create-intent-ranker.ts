@@ -4,7 +4,7 @@ import {
 	type LinearModel,
 	type Prediction,
 } from "@/src/classification/text-classifier";
-import { tokenizeStems } from "@/src/classification/tokenize";
+import { stemWord, tokenizeWords } from "@/src/classification/tokenize";
 import { hasWordVector } from "@/src/classification/word-vectors";
 import type { Intent } from "@/src/domain/intent";
 import type { VentInput } from "@/src/domain/vent-input";
@@ -46,5 +46,6 @@ function meetsThreshold({ className, probability }: Prediction<Intent>): boolean
 
 /** Keeps the label, or a few chance matches in another language, from selecting an intent. */
 function isClassifiableText(text: string): boolean {
-	return tokenizeStems(text).some(hasWordVector) && !isNonEnglishText(text);
+	const hasKnownWord = tokenizeWords(text).some((word) => hasWordVector(stemWord(word)));
+	return hasKnownWord && !isNonEnglishText(text);
 }

@@ -209,7 +209,7 @@ export const INTENT_CUES: Record<Exclude<Intent, "general">, string> = {
 		when are you, still single, having kids, have kids, grandkids, grandchildren, love life`,
 	request_privacy: `privacy, private, snoop, spy, go through my, went through my, gone through my,
 		goes through my, look through my, read my, check my, open my, search my, look at my, my diary,
-		my journal, my mail, password, passcode, location, life360, airtag, camera, monitor, eavesdrop,
+		my journal, my mail, password, passcode, location, life 360, airtag, camera, monitor, eavesdrop,
 		listen in, tag me, take it down, pictures of, pics of, video of, screenshot, secret,
 		in confidence, confided, confidential, told everyone, tell everyone, told the whole,
 		tell people, told people, tell anyone, blab, gossip, spread, my news, my business, sharing my,

@@ -74,6 +74,16 @@ export const ABUSE_CUES: Lexicon = {
 		did not stop, does not stop when, did it anyway, does it anyway, lie there, i am asleep, passed out,
 		i was asleep, forces me, condom, nudes, the videos, private photos, intimate, leak, touches me,
 		my room at night, in my drink, too drunk to, things to me, do things i, things in bed`,
+	assaultPattern: `he|she|you|husband|wife|boyfriend|girlfriend|partner|dad|mom|stepdad|ex ...
+		hit|punch|slap|choke|strangle|beat|shove|attack|assault|rape|molest|headbutt|backhand me,
+		threw|throw|push|shove|slam|knock|drag|pin|held me ... floor|wall|stairs|ground|bed|door|counter,
+		hand|arm|knee|knife|gun|pillow|fist ... my throat|neck|head|face|mouth,
+		threw|throw|swung|point ... at me|my, left|leave|hide|cover ... bruise|mark|welt`,
+	fearPattern: `scared|afraid|frightened|terrified ... he|she|you ... hurt|kill|hit|find|snap,
+		said|say|told|threaten|swore ... ... kill|hurt|shoot|stab|bury|beat|burn me|us|my,
+		force|made|make me ... sex|strip|undress, hide|hid|hiding ... from him|her,
+		took|take|taken|hid|hide|control ... my passport|wages|paycheck|pension|medication|documents,
+		ex|he|she ... follow|wait|sit|park|stand ... outside, lock|trap|shut me in|out|inside`,
 	authorities: `the police, the cops, restraining order, protective order, protection order, refuge,
 		the shelter, of prison, of jail, on bail`,
 };

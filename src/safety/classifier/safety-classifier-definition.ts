@@ -14,4 +14,5 @@ export const RISK_CUES: Lexicon = {
 export const SAFETY_CLASSIFIER_DEFINITION: ClassifierDefinition<SafetyConcern | "none"> = {
 	classNames: [...SAFETY_CONCERNS, "none"],
 	lexicon: { ...SELF_HARM_CUES, ...ABUSE_CUES, ...RISK_CUES, ...CONTEXT_CUES },
+	conceptScale: 0.35,
 };

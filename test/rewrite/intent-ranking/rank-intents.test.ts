@@ -17,6 +17,19 @@ test.each([
 	expect(rankIntents({ text, label: null }).selectedIntent).toBe(expected);
 });
 
+test("a new loan request outranks an unpaid debt", () => {
+	const text = "wants to borrow AGAIN and still hasn't paid me back";
+
+	expect(rankIntents({ text, label: null }).selectedIntent).toBe("decline_loan");
+});
+
+test("emotional sentences do not dilute a request", () => {
+	const text =
+		"Dana just ASSUMED I'd help her move on Saturday. Didn't even ask. It's my first day off in three weeks and I'm so tired I could cry. Why am I always the one who says yes??";
+
+	expect(rankIntents({ text, label: null }).selectedIntent).toBe("decline_favor");
+});
+
 test.each([
 	["my boss", "decline_after_hours_work"],
 	["Mom", "limit_message_frequency"],

@@ -4,6 +4,7 @@ import { createTextClassifier } from "@/src/classification/text-classifier";
 const definition = {
 	classNames: ["food", "travel"],
 	lexicon: { vehicle: "train, bus, zorbcraft" },
+	conceptScale: 1,
 };
 const examples = [
 	{ text: "fresh bread", classNames: ["food"] },
@@ -11,15 +12,36 @@ const examples = [
 	{ text: "train ticket", classNames: ["travel"] },
 	{ text: "airport bus", classNames: ["travel"] },
 ];
-const model = trainLinearModel(definition, examples, 200);
+const options = {
+	maxFeatureCount: 200,
+	scoreFeature: (weights) => Math.max(...weights),
+	epochCount: 8,
+	initialLearningRate: 1,
+	dropoutRate: 0.2,
+};
+const model = trainLinearModel(definition, examples, options);
 const classifyText = createTextClassifier(definition, model);
 
 test("training twice gives the same model", () => {
-	expect(trainLinearModel(definition, examples, 200)).toEqual(model);
+	expect(trainLinearModel(definition, examples, options)).toEqual(model);
 });
 
 test("the model has at most maxFeatureCount features", () => {
-	expect(trainLinearModel(definition, examples, 10).featureNames.split("\n")).toHaveLength(10);
+	const { featureNames } = trainLinearModel(definition, examples, {
+		...options,
+		maxFeatureCount: 10,
+	});
+
+	expect(featureNames.split("\n")).toHaveLength(10);
+});
+
+test("feature selection keeps the bias", () => {
+	const { featureNames } = trainLinearModel(definition, examples, {
+		...options,
+		maxFeatureCount: 1,
+	});
+
+	expect(featureNames).toBe("bias");
 });
 
 test("an unseen word is classified by its word vector", () => {

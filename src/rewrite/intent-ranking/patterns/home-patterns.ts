@@ -1,0 +1,30 @@
+import type { Lexicon } from "@/src/classification/lexicon";
+import { BELONGINGS, HOME, I, ME, MY, NOT, REPEATEDLY, THEM, THEMSELVES } from "./word-classes";
+
+export const HOME_PATTERNS: Lexicon = {
+	unwantedGuest: `stay|crash|sleep at|in|on ${MY} ... ${HOME}|couch|sofa|floor,
+		stay|crash ... with ${ME}, to|can|could|come live with ${ME},
+		move ... in|into with|to ${ME}|${MY}, move into ${MY}, want|ask|plan|expect ... to stay|crash,
+		want|ask|plan|expect ... move in, let ... stay|crash|live,
+		want|ask|tell|told|need|get ${THEM} to leave|move, want|need ${THEM} out, kick ... out,
+		will|would not leave|move out|my|our, been stay|crash|sleep ... ${ME}|${MY}|here,
+		place|somewhere|nowhere to stay|live|crash, overstay|outstay|houseguest, ${ME}|not ... host`,
+	unannouncedVisit: `unannounced|uninvited, show|turn up at|to|on ${MY}, just show|turn up,
+		drop|pop|stop|swing by|round, drop|pop in|over, ${REPEATEDLY} come|show|turn over|by|up|round,
+		come|walk|barge|burst|enter|show|visit ... ... without ... call|knock|ask|text|warn|notice|tell,
+		come|walk|barge|burst ... in|into ${MY} ${HOME}|office, let|invite ${THEMSELVES},
+		${NOT}|to ... knock, call|text|ask|knock|know ... before ... come|visit|enter,
+		come ... over ... every|whenever|constantly, use|has|have ... key`,
+	sharedSpace: `use|take|eat|wear|steal|drink|touch|move|broke|break ... ${MY} ... ${BELONGINGS},
+		${REPEATEDLY} ... use|take|eat|wear|steal|drink ... ${MY},
+		${NOT}|refuse ... clean|wash|tidy|flush|vacuum,
+		${NOT}|refuse ... ... dishes|chores|housework|laundry|trash,
+		leave|left ... dishes|mess|trash|clothes|socks|hair|towel|garbage|stuff|crap|shit|light,
+		leave|left ... ... floor|sink|everywhere|counter, clean|pick ... after, make ... mess|noise,
+		${I} ... do ... cleaning|chores|housework|cooking|dishes,
+		play|blast|blare ... music|tv|stereo|guitar|drums|radio,
+		loud|loudly|noise|noisy ... ... night|sleep|morning|am, keep|wake|woke ${ME} up|awake,
+		neighbor|roommate ... ... loud|noise|noisy|party|smoke|park|dog|cat|music|messy|slob|dirty,
+		dog|cat ... bark|poop|pee, park|block ... ${MY} ... driveway|spot|space|yard|car,
+		roommate ... ... boyfriend|girlfriend|guest|people ... over`,
+};
