@@ -10,7 +10,7 @@ import { type TrainingExample, type TrainingOptions, trainLinearModel } from "./
 
 const TRAINING_OPTIONS: TrainingOptions = {
 	// Each feature adds about 37 bytes to the bundle.
-	maxFeatureCount: 15_000,
+	maxFeatureCount: 14_000,
 	// meanMagnitude favors content words, which generalize across writing styles.
 	scoreFeature: (weights, meanMagnitude) => Math.hypot(...weights) * meanMagnitude,
 	epochCount: 20,

@@ -41,8 +41,9 @@ function matchPhrases(root: TrieNode, stems: string[], startIndex: number): stri
 			visitNode(child, stemIndex + 1);
 		}
 		if (!gapChild) return;
-		for (let length = 0; length <= MAX_GAP_LENGTH; length++)
+		for (let length = 0; length <= MAX_GAP_LENGTH; length++) {
 			visitNode(gapChild, stemIndex + length);
+		}
 	}
 	visitNode(root, startIndex);
 	return [...matchedConcepts];

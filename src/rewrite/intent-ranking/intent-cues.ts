@@ -238,7 +238,7 @@ export const INTENT_CUES: Record<Exclude<Intent, "general">, string> = {
 		refused, pushy, for the last time, that's final, is final, said what i said, full sentence,
 		complete sentence, saying no`,
 	decline_romantic_interest: `not interested, not into, not attracted, ask me out, crush,
-		feelings for, his feelings, her feelings, has feelings, caught feelings, confess,
+		feelings for, has feelings, caught feelings, confess,
 		in love with me, likes me, into me, interested in me, fancies me, feel the same, that way,
 		flirt, flirty, hit on me, hitting on, advances, just friends, as a friend, more than friends,
 		friend zone, platonic, second date, another date, first date, date me, date him, date her,

@@ -59,5 +59,9 @@ export const VENT_CONCEPTS: Lexicon = {
 		how i look, size`,
 	life_choice: `career, major, degree, college, school, marry, married, marriage, pregnant, pregnancy,
 		breastfeed, diet, vegan, tattoo, church, childfree`,
+	tact: `hurt ... feelings, be|being|sound|seem|appear rude|mean|selfish|ungrateful, offend, polite,
+		politely, tactful, nicely, any|need|some|your advice|suggestions`,
+	backlash: `call|think|say|said ... selfish|asshole|ungrateful|unreasonable|petty|overreacting|dick,
+		mad|upset|angry|pissed|furious at|with me, guilt, silent treatment, sulk`,
 	speech: "talk, discuss, discussion, conversation, chat, mention, question, speak",
 };
