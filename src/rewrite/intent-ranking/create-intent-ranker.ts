@@ -23,7 +23,7 @@ export type IntentRanking = {
 export type IntentRanker = (vent: VentInput) => IntentRanking;
 
 const TOP_INTENT_COUNT = 3;
-const SELECTION_THRESHOLD = 0.6;
+const SELECTION_THRESHOLD = 0.55;
 /** A wrong end_contact reply does more harm than any other wrong reply. */
 const END_CONTACT_THRESHOLD = 0.85;
 

@@ -1,6 +1,6 @@
 import type { Lexicon } from "@/src/classification/lexicon";
 
-/** The vocabulary of each situation: weaker evidence than a cue, as any vent can mention it. */
+/** The vocabulary of each situation: weaker evidence than a cue, because any vent can mention it. */
 export const INTENT_TOPICS: Lexicon = {
 	attendance: `invite, invitation, attend, attendance, rsvp, not coming, not going, be there,
 		stay home, stay in, skip, ticket, guest list, plus one, mandatory, compulsory, socialize, mingle,

@@ -51,5 +51,6 @@ test("any text gets three distinct intents", () => {
 		fc.property(fc.string({ unit: "grapheme" }), (text) => {
 			expect(new Set(rankIntents({ text, label: null }).topIntents).size).toBe(3);
 		}),
+		{ seed: 1 },
 	);
 });

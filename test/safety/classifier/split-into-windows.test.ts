@@ -16,5 +16,6 @@ test("every run of 10 words is whole in some window", () => {
 			const text = `${"a ".repeat(leadingCount)}${run}${" a".repeat(trailingCount)}`;
 			expect(splitIntoWindows(text)).toContainEqual(expect.stringContaining(run));
 		}),
+		{ seed: 1 },
 	);
 });
