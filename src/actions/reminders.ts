@@ -1,5 +1,8 @@
-import { selectActiveSeals, updateNotificationId } from "@/src/database/seal-queries";
-import type { Seal } from "@/src/domain/seal";
+import {
+	type ReminderState,
+	selectReminderStates,
+	updateNotificationId,
+} from "@/src/database/seal-queries";
 import type { ActionContext, ReminderStatus } from "./action-context";
 import { getSettings, updateSettings } from "./settings";
 
@@ -7,7 +10,7 @@ const REMINDER_BODY = "A sealed message is ready when you are";
 /** iOS keeps at most 64 pending notifications. */
 const MAX_SCHEDULED_REMINDERS = 60;
 
-function findUnreferencedIds(notificationIds: string[], seals: Seal[]): string[] {
+function findUnreferencedIds(notificationIds: string[], seals: ReminderState[]): string[] {
 	const referencedIds = new Set(seals.map((seal) => seal.notificationId));
 	return notificationIds.filter((id) => !referencedIds.has(id));
 }
@@ -15,8 +18,9 @@ function findUnreferencedIds(notificationIds: string[], seals: Seal[]): string[]
 /** Returns the outcome for each seal. One transaction stores the ids, as each commit syncs the disk. */
 async function scheduleReminders(
 	{ database, reminders }: ActionContext,
-	seals: Seal[],
-): Promise<PromiseSettledResult<Seal>[]> {
+	seals: ReminderState[],
+): Promise<PromiseSettledResult<ReminderState>[]> {
+	if (seals.length === 0) return [];
 	const results = await Promise.allSettled(
 		seals.map(async (seal) => ({
 			...seal,
@@ -37,7 +41,7 @@ async function synchronizeNotifications(context: ActionContext): Promise<Reminde
 	const scheduledIds = await reminders.listScheduledIds();
 	const deliveredIds = await reminders.listDeliveredIds();
 	const seals = await database.read((session) =>
-		selectActiveSeals(session, context.getCurrentTime()),
+		selectReminderStates(session, context.getCurrentTime()),
 	);
 
 	const dueSeals = seals.filter((seal) => seal.state === "due");

@@ -7,6 +7,8 @@ import { replyTable, sealTable } from "./schema";
 
 export type SealWithTier = Seal & { tier: Tier };
 
+export type ReminderState = Pick<Seal, "id" | "recallAt" | "notificationId" | "state">;
+
 async function selectSeals(session: Session, condition: SQL, now: Date): Promise<SealWithTier[]> {
 	const seals = await session
 		.select({ ...getTableColumns(sealTable), tier: replyTable.tier })
@@ -19,6 +21,17 @@ async function selectSeals(session: Session, condition: SQL, now: Date): Promise
 
 export function selectActiveSeals(session: Session, now: Date): Promise<SealWithTier[]> {
 	return selectSeals(session, inArray(sealTable.state, ACTIVE_SEAL_STATES), now);
+}
+
+/** Like selectActiveSeals, without the texts and the join, as it runs after every change. */
+export async function selectReminderStates(session: Session, now: Date): Promise<ReminderState[]> {
+	const { id, recallAt, notificationId, state } = sealTable;
+	const seals = await session
+		.select({ id, recallAt, notificationId, state })
+		.from(sealTable)
+		.where(inArray(state, ACTIVE_SEAL_STATES))
+		.orderBy(recallAt, id);
+	return seals.map((seal) => ({ ...seal, state: getSealState(seal, now) }));
 }
 
 export function selectSealsOfVent(
@@ -49,7 +62,7 @@ export async function updateSeal(session: Session, seal: Seal): Promise<void> {
 }
 
 /** Does nothing if the seal was snoozed or finished while its notification was being scheduled. */
-export async function updateNotificationId(session: Session, seal: Seal): Promise<void> {
+export async function updateNotificationId(session: Session, seal: ReminderState): Promise<void> {
 	await session
 		.update(sealTable)
 		.set({ notificationId: seal.notificationId })
