@@ -31,6 +31,7 @@ export function ServerForm({ savedConfig }: { savedConfig: ServerConfig | null }
 	const save = useAction(saveCustomServer, {
 		onSuccess() {
 			setSavedValues(values);
+			connectionTest.reset();
 			showSnackbar({ message: "Saved. Your server now writes your replies." });
 		},
 	});

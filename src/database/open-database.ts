@@ -25,6 +25,8 @@ export interface Database {
 
 async function initializeConnection(connection: SqlConnection): Promise<void> {
 	await connection.execute("PRAGMA secure_delete = ON");
+	// Keeps statement journals and VACUUM's copy of the data out of temporary files.
+	await connection.execute("PRAGMA temp_store = MEMORY");
 	await connection.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
 	await applyMigrations(connection, migrations);
 	// Enabled last: a migration that rebuilds a table would otherwise cascade its DROP TABLE.

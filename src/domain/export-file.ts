@@ -18,7 +18,7 @@ const timestampSchema = z.iso.datetime({ precision: 3 });
 
 const replySchema = z.object({
 	id: idSchema,
-	ventId: idSchema,
+	ventId: z.string(),
 	tier: z.enum(TIERS),
 	text: z.string().min(1),
 	editedText: z.string().nullable(),
@@ -30,8 +30,8 @@ const replySchema = z.object({
 
 const sealSchema = z.object({
 	id: idSchema,
-	ventId: idSchema,
-	replyId: idSchema,
+	ventId: z.string(),
+	replyId: z.string(),
 	heldText: z.string(),
 	label: z.string().nullable(),
 	recallAt: timestampSchema,
