@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useCallback, useState } from "react";
+import { createContext, type ReactNode, use, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
@@ -22,19 +22,27 @@ export function useShowSnackbar(): (content: SnackbarContent) => void {
 	return useRequiredContext(ShowSnackbarContext);
 }
 
+// The default serves the recovery screen, which has dialogs and no SnackbarProvider.
+const HideSnackbarContext = createContext<() => void>(() => {});
+
+export function useHideSnackbar(): () => void {
+	return use(HideSnackbarContext);
+}
+
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
 	const [content, setContent] = useState<(SnackbarContent & { key: number }) | null>(null);
 	// A new key remounts the snackbar, which restarts its timer.
 	const showSnackbar = useCallback((newContent: SnackbarContent) => {
 		setContent((previousContent) => ({ ...newContent, key: (previousContent?.key ?? 0) + 1 }));
 	}, []);
+	const hideSnackbar = useCallback(() => setContent(null), []);
 	const colors = useColors();
 	const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
 	useAnnouncement(content?.message ?? null);
 
 	return (
 		<ShowSnackbarContext value={showSnackbar}>
-			{children}
+			<HideSnackbarContext value={hideSnackbar}>{children}</HideSnackbarContext>
 			{content && (
 				<Snackbar
 					key={content.key}
@@ -48,7 +56,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 							contentStyle: styles.action,
 						}
 					}
-					onDismiss={() => setContent(null)}
+					onDismiss={hideSnackbar}
 					wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
 					style={styles.snackbar}
 				>

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import { useActionContext } from "@/contexts/action-context";
 import { useRewriteRequest } from "@/contexts/rewrite-request-context";
-import { useShowSnackbar } from "@/contexts/snackbar-context";
+import { useHideSnackbar, useShowSnackbar } from "@/contexts/snackbar-context";
 import { getVentInput } from "@/src/domain/draft";
 import type { EngineId } from "@/src/domain/engine";
 import { getRemainingRewriteCount } from "@/src/domain/plan";
@@ -31,6 +31,7 @@ export function useVentSubmission(): VentSubmission {
 	const { selectedEngineId, onDeviceEngineId } = useEngineStatus();
 	const { startRequest } = useRewriteRequest();
 	const showSnackbar = useShowSnackbar();
+	const hideSnackbar = useHideSnackbar();
 	const isOnline = useIsOnline();
 	const isAtLimit = getRemainingRewriteCount(usePlan()) === 0;
 	const [wasRefusedByLimit, setWasRefusedByLimit] = useState(false);
@@ -43,6 +44,8 @@ export function useVentSubmission(): VentSubmission {
 		setPausedSubmission(null);
 		setWasRefusedByLimit(isAtLimit);
 		if (isAtLimit || (engineId === "server" && !isOnline)) return;
+		// Withdraws the Undo of an earlier Clear, which would replace the new replies.
+		hideSnackbar();
 		playHaptic("impact");
 		startRequest({ type: "rewrite", engineId });
 		router.navigate("/results");

@@ -8,6 +8,7 @@ import {
 } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
+import { useHideSnackbar } from "@/contexts/snackbar-context";
 import { useRequiredContext } from "@/contexts/use-required-context";
 import { DOUBLE_TAP_INTERVAL_MS } from "@/theme/motion";
 
@@ -37,6 +38,9 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
 		setOverlayCount((count) => count + 1);
 		return () => setOverlayCount((count) => count - 1);
 	}, [setOverlayCount]);
+	const hideSnackbar = useHideSnackbar();
+	useEffect(() => hideSnackbar(), [hideSnackbar]);
+
 	const [isOpening, setIsOpening] = useState(true);
 	useEffect(() => {
 		const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_INTERVAL_MS);

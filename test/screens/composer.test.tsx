@@ -153,3 +153,12 @@ describe("quota and connection", () => {
 		expect(store.getState().rewriteRequests).toEqual([expectedText]);
 	});
 });
+
+test("a new rewrite withdraws the Undo of an earlier Clear", async () => {
+	await renderApp();
+	await enterText("Your vent", "An earlier vent");
+	await pressButton("Clear");
+	await enterText("Your vent", VENT_TEXT);
+	await pressButton("Glaze");
+	expect(screen.queryByText("Undo")).not.toBeOnTheScreen();
+});
