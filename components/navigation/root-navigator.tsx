@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
-import { OverlayHost } from "@/components/ui/overlay";
+import { OverlayHost } from "@/components/ui/overlay-host";
 import { useSettings } from "@/hooks/preloaded-queries";
 import { useDeviceSync } from "@/hooks/use-device-sync";
 

@@ -3,7 +3,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { OverlayHost } from "@/components/ui/overlay";
+import { OverlayHost } from "@/components/ui/overlay-host";
 import { Screen } from "@/components/ui/screen";
 import { StatusMessage } from "@/components/ui/status-message";
 import { useServices } from "@/contexts/services-context";

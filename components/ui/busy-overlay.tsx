@@ -29,6 +29,7 @@ const useStyles = createStyleHook((colors) => ({
 		alignItems: "center",
 		justifyContent: "center",
 		gap: SPACING.gap,
+		padding: SPACING.screen,
 		backgroundColor: colors.background,
 	},
 }));

@@ -13,6 +13,7 @@ export function createFakeTranscriber(store: FakeStore): Transcriber {
 				: "available";
 		},
 		async installLanguage() {
+			if (!store.getState().isOnline) await waitForever();
 			store.setState({ transcriberMode: "canned" });
 		},
 		async transcribe() {

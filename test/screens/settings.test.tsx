@@ -88,3 +88,11 @@ describe("Delete all data", () => {
 		expect(queryHeading("No history yet.")).toBeOnTheScreen();
 	});
 });
+
+test("a failure of Delete all data is shown", async () => {
+	const { services } = await renderApp({ url: "/settings" });
+	jest.spyOn(services.reminders, "cancelAll").mockRejectedValue(new Error("cancelAll failed"));
+	await pressButton("Delete all data");
+	await pressButton("Delete all");
+	expect(screen.getByText(/^That didn’t work/)).toBeOnTheScreen();
+});

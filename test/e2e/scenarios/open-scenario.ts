@@ -4,7 +4,7 @@ import { SEAL_SCENARIOS } from "./seal-scenarios";
 import { SETTINGS_SCENARIOS } from "./settings-scenarios";
 import { VENT_SCENARIOS } from "./vent-scenarios";
 
-/** Every screen and state, by name. */
+/** The screens and states that a browser can show, by name. */
 export const SCENARIOS = { ...VENT_SCENARIOS, ...SEAL_SCENARIOS, ...SETTINGS_SCENARIOS };
 
 /** A step is a function of page, or the name of a button to press. expected is the final text. */

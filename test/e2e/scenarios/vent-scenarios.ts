@@ -92,6 +92,11 @@ export const VENT_SCENARIOS = {
 		steps: ["Speak instead"],
 		expected: "Download",
 	},
+	"voice-language-download": {
+		fakes: { transcriberMode: "language_missing", isOnline: false },
+		steps: ["Speak instead", "Download"],
+		expected: "Getting your language…",
+	},
 	results: { steps: [rewriteVent, "Copy Neutral reply"], expected: "Copied" },
 	"results-loading": {
 		launch: WITH_SERVER,
